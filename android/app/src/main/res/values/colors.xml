@@ -1,0 +1,3 @@
+<resources>
+    <color name="kaya_gold">#EBBF6E</color>
+</resources>
