@@ -1,4 +1,5 @@
 /** Renders the app icons and launch logos of both native projects from the SVG files in assets/icon/. */
+import { Buffer } from "node:buffer";
 import { mkdir } from "node:fs/promises";
 import { dirname, join } from "node:path";
 import { fileURLToPath } from "node:url";

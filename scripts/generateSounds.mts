@@ -1,4 +1,5 @@
 /** Synthesizes the WAV files in assets/sounds/. The output is deterministic. */
+import { Buffer } from "node:buffer";
 import { writeFileSync } from "node:fs";
 
 const OUTPUT_DIRECTORY = new URL("../assets/sounds/", import.meta.url);
