@@ -1,0 +1,9 @@
+/** Compares two objects that have the same keys. */
+export function isShallowEqual<Value extends object>(
+  first: Value,
+  second: Value,
+): boolean {
+  return (Object.keys(first) as (keyof Value)[]).every(
+    (key) => first[key] === second[key],
+  );
+}
