@@ -1,0 +1,13 @@
+import { AppRegistry } from "react-native";
+
+import { name as appName } from "./app.json";
+import { App } from "./src/app/App";
+import { createNativeServices } from "./src/core/platform/native/createNativeServices";
+
+const services = createNativeServices();
+
+function NativeApp() {
+  return <App services={services} />;
+}
+
+AppRegistry.registerComponent(appName, () => NativeApp);

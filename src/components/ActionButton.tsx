@@ -1,0 +1,51 @@
+import { StyleSheet } from "react-native";
+import { Button } from "react-native-paper";
+
+import { useAppTheme } from "../theme/appTheme";
+import { MIN_TOUCH_SIZE, radius } from "../theme/tokens";
+import type { IconName } from "./AppIcon";
+
+interface ActionButtonProps {
+  label: string;
+  onPress: () => void;
+  mode?: "text" | "outlined" | "contained" | "contained-tonal";
+  icon?: IconName;
+  isDestructive?: boolean;
+  isLarge?: boolean;
+}
+
+/** Paper's button at the minimum touch size. */
+export function ActionButton({
+  label,
+  onPress,
+  mode = "text",
+  icon,
+  isDestructive = false,
+  isLarge = false,
+}: ActionButtonProps) {
+  const { colors, fonts } = useAppTheme();
+  const destructiveTheme = {
+    colors: { primary: colors.error, onPrimary: colors.onError },
+  };
+
+  return (
+    <Button
+      mode={mode}
+      icon={icon}
+      onPress={onPress}
+      accessibilityLabel={label}
+      theme={isDestructive ? destructiveTheme : undefined}
+      style={styles.button}
+      contentStyle={isLarge ? styles.largeContent : styles.content}
+      labelStyle={isLarge && fonts.titleMedium}
+    >
+      {label}
+    </Button>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { borderRadius: radius.pill, maxWidth: "100%" },
+  content: { minHeight: MIN_TOUCH_SIZE },
+  largeContent: { minHeight: 56 },
+});

@@ -1,0 +1,90 @@
+import { useSetAtom } from "jotai";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { Portal, Text } from "react-native-paper";
+
+import { resignAtom } from "../../../../atoms/gameActionAtoms";
+import { ActionButton } from "../../../../components/ActionButton";
+import { AppDialog } from "../../../../components/AppDialog";
+import { SecondaryText } from "../../../../components/SecondaryText";
+import { Stone } from "../../../../components/Stone";
+import { useColumnCount } from "../../../../hooks/useColumnCount";
+import { COLORS, getOpponent } from "../../../../models/Color";
+import { useAppTheme } from "../../../../theme/appTheme";
+import { getTileStyle } from "../../../../theme/surfaces";
+import { spacing } from "../../../../theme/tokens";
+import { useTouchGuard } from "../../hooks/useTouchGuard";
+import { GestureButton } from "../controls/GestureButton";
+
+interface ResignDialogProps {
+  onClose: () => void;
+}
+
+export function ResignDialog({ onClose }: ResignDialogProps) {
+  const { t } = useTranslation();
+  const theme = useAppTheme();
+  const resign = useSetAtom(resignAtom);
+  const hasGuardElapsed = useTouchGuard();
+  const isStacked = useColumnCount(2, 130) === 1;
+
+  function handleCancel() {
+    if (hasGuardElapsed()) {
+      onClose();
+    }
+  }
+
+  return (
+    <Portal>
+      <AppDialog
+        title={t("clock.resignTitle")}
+        onDismiss={handleCancel}
+        actions={
+          <ActionButton label={t("common.cancel")} onPress={handleCancel} />
+        }
+      >
+        <View style={[styles.choices, !isStacked && styles.row]}>
+          {COLORS.map((color) => {
+            const label = t("clock.colorResigns", {
+              color: t(`color.${color}`),
+            });
+            return (
+              <GestureButton
+                key={color}
+                isGuarded
+                label={label}
+                onPress={() => resign(color)}
+                style={[
+                  getTileStyle(theme),
+                  styles.choice,
+                  !isStacked && styles.column,
+                ]}
+              >
+                <Stone color={color} size={52} />
+                <Text variant="titleMedium" style={styles.label}>
+                  {label}
+                </Text>
+                <SecondaryText>
+                  {t("clock.colorWins", {
+                    color: t(`color.${getOpponent(color)}`),
+                  })}
+                </SecondaryText>
+              </GestureButton>
+            );
+          })}
+        </View>
+      </AppDialog>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  choices: { gap: spacing.md },
+  row: { flexDirection: "row" },
+  column: { flex: 1 },
+  choice: {
+    alignItems: "center",
+    paddingHorizontal: spacing.xs,
+    paddingVertical: spacing.lg,
+  },
+  label: { marginTop: spacing.sm, textAlign: "center" },
+});

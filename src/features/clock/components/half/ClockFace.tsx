@@ -1,0 +1,147 @@
+import type { TFunction } from "i18next";
+import { useAtomValue } from "jotai";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { clockDisplayAtoms } from "../../../../atoms/gameAtoms";
+import {
+  ClockDigits,
+  getDigitFontSize,
+} from "../../../../components/ClockDigits";
+import type { ClockDisplay } from "../../../../core/clock/clockDisplay";
+import { formatSpokenClock } from "../../../../core/clock/clockText";
+import { isInOvertime } from "../../../../core/clock/playerClock";
+import { formatClockTime } from "../../../../core/time/clockTime";
+import { useLayoutSize } from "../../../../hooks/useLayoutSize";
+import { type Color, getOpponent } from "../../../../models/Color";
+import { useAppTheme } from "../../../../theme/appTheme";
+import { getActivationProps } from "../../activationProps";
+import { useHalfLayout } from "../../hooks/useHalfLayout";
+import { CuePulse } from "./CuePulse";
+import {
+  getHalfStatus,
+  getHalfTone,
+  getToneColors,
+  isHighlighted,
+} from "./halfAppearance";
+import { HalfBackground } from "./HalfBackground";
+import { HalfHeader, HEADER_HEIGHT } from "./HalfHeader";
+import { PERIOD_BAR_HEIGHT, PeriodBar } from "./PeriodBar";
+import { PhaseCaption } from "./PhaseCaption";
+import { STATUS_HEIGHT, StatusLabel } from "./StatusLabel";
+
+/** In a shorter half, such as in split screen, the header gives way to the digits. */
+const MIN_HEIGHT_WITH_HEADER = 140;
+
+interface ClockFaceProps {
+  color: Color;
+  onActivate: () => void;
+}
+
+export function ClockFace({ color, onActivate }: ClockFaceProps) {
+  const { t } = useTranslation();
+  const theme = useAppTheme();
+  const display = useAtomValue(clockDisplayAtoms[color]);
+  const { width, height, scale, padding, onLayout } = useHalfLayout();
+  const caption = useLayoutSize();
+  if (display === null) {
+    return null;
+  }
+
+  const { remainingMs, timeControl, isCurrent } = display;
+  const tone = getHalfTone(display);
+  const colors = getToneColors(tone, theme.clock);
+  const hasHeader = height === 0 || height >= MIN_HEIGHT_WITH_HEADER;
+  const rowsHeight =
+    ((hasHeader ? HEADER_HEIGHT : 0) + PERIOD_BAR_HEIGHT + STATUS_HEIGHT) *
+    scale;
+  const time = formatClockTime(remainingMs);
+  const fontSize = getDigitFontSize(
+    time,
+    width * 0.86,
+    (height - 2 * padding - rowsHeight - caption.height) * 0.88,
+  );
+  const hasPeriodBar = isHighlighted(tone) && isInOvertime(display);
+
+  return (
+    <View
+      {...getActivationProps(formatLabel(display, t), onActivate)}
+      testID={`clock-half-${color}`}
+      onLayout={onLayout}
+      style={styles.half}
+    >
+      <HalfBackground tone={tone} />
+      <CuePulse
+        lastAnnounced={display.lastAnnounced}
+        color={isHighlighted(tone) ? colors.border : "transparent"}
+      />
+      <View
+        style={[
+          styles.content,
+          { paddingVertical: padding, paddingHorizontal: padding + 4 },
+        ]}
+      >
+        {hasHeader && (
+          <HalfHeader
+            color={color}
+            moveCount={display.moves}
+            isBold={isCurrent}
+            textColor={colors.text}
+            scale={scale}
+          />
+        )}
+        <View style={styles.center}>
+          <ClockDigits
+            text={time}
+            fontSize={fontSize}
+            color={colors.text}
+            isBold={isCurrent}
+          />
+          <View
+            style={[styles.periodBar, { height: PERIOD_BAR_HEIGHT * scale }]}
+          >
+            {hasPeriodBar && (
+              <PeriodBar
+                fraction={remainingMs / timeControl.periodMs}
+                color={colors.text}
+                scale={scale}
+              />
+            )}
+          </View>
+          <View style={styles.caption} onLayout={caption.onLayout}>
+            <PhaseCaption display={display} color={colors.text} scale={scale} />
+          </View>
+        </View>
+        <StatusLabel
+          color={color}
+          status={getHalfStatus(display)}
+          tone={tone}
+          scale={scale}
+        />
+      </View>
+    </View>
+  );
+}
+
+function formatLabel(display: ClockDisplay, t: TFunction): string {
+  const clockLabel = formatSpokenClock(display, display.timeControl, t);
+  const status = getHalfStatus(display);
+  if (status === null) {
+    return clockLabel;
+  }
+  const opponent = t(`color.${getOpponent(display.color)}`);
+  return (
+    clockLabel +
+    t("common.listSeparator") +
+    t(`clock.spokenStatus.${status}`, { opponent })
+  );
+}
+
+const styles = StyleSheet.create({
+  half: { flex: 1 },
+  // The half itself stays the touch target when the text under a finger is replaced.
+  content: { flex: 1, pointerEvents: "none" },
+  center: { flex: 1, alignItems: "center", justifyContent: "center" },
+  periodBar: { width: "72%", maxWidth: 520, justifyContent: "center" },
+  caption: { alignSelf: "stretch" },
+});

@@ -1,0 +1,20 @@
+import { useWindowDimensions } from "react-native";
+
+export const ROUND_CONTROL_SIZE = 52;
+
+const MAX_TEXT_SCALE = 1.4;
+const LABEL_LINE_HEIGHT = 17;
+
+/**
+ * The center strip has one height in every state, so that no control moves during a game.
+ * Its text follows the system size as far as the window's width allows.
+ */
+export function useControlMetrics() {
+  const { width, fontScale } = useWindowDimensions();
+  const textScale =
+    Math.min(fontScale, MAX_TEXT_SCALE, width / 260) * Math.min(1, width / 340);
+  const labelLineCount = textScale > 1 ? 2 : 1;
+  const stripHeight =
+    ROUND_CONTROL_SIZE + labelLineCount * LABEL_LINE_HEIGHT * textScale + 24;
+  return { textScale, labelLineCount, stripHeight };
+}

@@ -1,0 +1,51 @@
+import type { Ref } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { TextInput } from "react-native-paper";
+
+import { FieldError } from "../../../../components/FieldError";
+import type { NameError } from "../../../../core/presets/presetName";
+import { MAX_NAME_LENGTH } from "../../../../models/Preset";
+import { radius } from "../../../../theme/tokens";
+
+interface NameFieldProps {
+  value: string;
+  error: NameError | null;
+  isReadOnly: boolean;
+  onChange: (name: string) => void;
+  ref?: Ref<View>;
+}
+
+export function NameField({
+  value,
+  error,
+  isReadOnly,
+  onChange,
+  ref,
+}: NameFieldProps) {
+  const { t } = useTranslation();
+
+  return (
+    <View ref={ref}>
+      <TextInput
+        mode="outlined"
+        label={t("editor.name")}
+        aria-label={t("editor.name")}
+        value={value}
+        onChangeText={onChange}
+        error={error !== null}
+        readOnly={isReadOnly}
+        autoCorrect={false}
+        returnKeyType="done"
+        outlineStyle={styles.outline}
+      />
+      {error && (
+        <FieldError message={t(`input.${error}`, { max: MAX_NAME_LENGTH })} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  outline: { borderRadius: radius.control },
+});
