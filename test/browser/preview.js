@@ -1,0 +1,76 @@
+import { buildStoredValues } from "../builders";
+
+const TOUCH_GUARD_MS = 300;
+
+/** Opens the preview. `stored` is written once, so that a reload finds what the app left. */
+export async function openPreview(
+  page,
+  { stored = {}, rawValues = {}, fontScale = 1 } = {},
+) {
+  await page.addInitScript(
+    (values) => {
+      if (window.name !== "seeded") {
+        window.name = "seeded";
+        Object.assign(localStorage, values);
+      }
+    },
+    { ...buildStoredValues(stored), ...rawValues },
+  );
+  await page.goto(`/?fontScale=${fontScale}`);
+}
+
+export function getButton(page, name) {
+  return page.getByRole("button", { name, exact: true });
+}
+
+export function getHalf(page, color) {
+  return page.getByTestId(`clock-half-${color}`);
+}
+
+export function getDigits(page, color) {
+  return getHalf(page, color).getByTestId("clock-digits");
+}
+
+export function getPresetRow(page, name) {
+  return page
+    .getByTestId("preset-row")
+    .filter({ has: page.getByText(name, { exact: true }) });
+}
+
+export async function getCenter(locator) {
+  const { x, y, width, height } = await locator.boundingBox();
+  return { x: x + width / 2, y: y + height / 2 };
+}
+
+/** Taps a control that ignores touches just after it appears. Needs `page.clock` installed. */
+export async function tapGuarded(page, name) {
+  await getButton(page, name).waitFor();
+  await page.clock.runFor(TOUCH_GUARD_MS);
+  await getButton(page, name).tap();
+}
+
+/** Playwright's own touchscreen can neither hold a finger down nor use several. */
+export async function createTouchscreen(page) {
+  const session = await page.context().newCDPSession(page);
+  const fingers = new Map();
+
+  function dispatch(type, touchPoints) {
+    return session.send("Input.dispatchTouchEvent", { type, touchPoints });
+  }
+
+  return {
+    async putDown(id, locator) {
+      fingers.set(id, { id, ...(await getCenter(locator)) });
+      await dispatch("touchStart", [...fingers.values()]);
+    },
+    async moveTo(id, point) {
+      fingers.set(id, { id, ...point });
+      await dispatch("touchMove", [...fingers.values()]);
+    },
+    async lift(id) {
+      const finger = fingers.get(id);
+      fingers.delete(id);
+      await dispatch("touchEnd", [finger]);
+    },
+  };
+}
