@@ -1,8 +1,8 @@
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 import { Button } from "react-native-paper";
 
 import { useAppTheme } from "../theme/appTheme";
-import { MIN_TOUCH_SIZE, radius } from "../theme/tokens";
+import { MIN_TOUCH_SIZE, radius, spacing } from "../theme/tokens";
 import type { IconName } from "./AppIcon";
 
 interface ActionButtonProps {
@@ -24,6 +24,8 @@ export function ActionButton({
   isLarge = false,
 }: ActionButtonProps) {
   const { colors, fonts } = useAppTheme();
+  // Paper truncates the label to one line, so large text takes the space of the icon and margins.
+  const isTextLarge = useWindowDimensions().fontScale > 1.5;
   const destructiveTheme = {
     colors: { primary: colors.error, onPrimary: colors.onError },
   };
@@ -31,13 +33,16 @@ export function ActionButton({
   return (
     <Button
       mode={mode}
-      icon={icon}
+      icon={isTextLarge ? undefined : icon}
       onPress={onPress}
       accessibilityLabel={label}
       theme={isDestructive ? destructiveTheme : undefined}
       style={styles.button}
       contentStyle={isLarge ? styles.largeContent : styles.content}
-      labelStyle={isLarge && fonts.titleMedium}
+      labelStyle={[
+        isLarge && fonts.titleMedium,
+        isTextLarge && styles.wideLabel,
+      ]}
     >
       {label}
     </Button>
@@ -47,5 +52,6 @@ export function ActionButton({
 const styles = StyleSheet.create({
   button: { borderRadius: radius.pill, maxWidth: "100%" },
   content: { minHeight: MIN_TOUCH_SIZE },
+  wideLabel: { marginHorizontal: spacing.md },
   largeContent: { minHeight: 56 },
 });

@@ -68,6 +68,7 @@ export function AppDialog({
           <ScrollView
             ref={scrollViewRef}
             role="dialog"
+            style={styles.scrollView}
             aria-label={title}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}
@@ -99,6 +100,7 @@ const styles = StyleSheet.create({
     maxHeight: "100%",
     borderRadius: radius.panel,
   },
+  scrollView: { borderRadius: radius.panel },
   content: { gap: spacing.md, padding: 20 },
   actions: {
     flexDirection: "row",

@@ -27,10 +27,10 @@ export function NumberInput({
 }: NumberInputProps) {
   const { colors } = useAppTheme();
   const { fontScale } = useWindowDimensions();
-  const unitWidth = unit ? 28 * fontScale : 0;
+  const unitWidth = unit ? 26 * fontScale : 0;
 
   return (
-    <View style={{ width: 34 * fontScale + unitWidth + 14 }}>
+    <View style={{ width: 20 * fontScale + unitWidth + 28 }}>
       <TextInput
         mode="outlined"
         aria-label={accessibilityLabel}
@@ -50,7 +50,7 @@ export function NumberInput({
         }}
         contentStyle={
           unit
-            ? [styles.valueWithUnit, { paddingEnd: unitWidth }]
+            ? [styles.valueWithUnit, { paddingRight: unitWidth + spacing.xs }]
             : styles.value
         }
       />
@@ -66,8 +66,8 @@ export function NumberInput({
 
 const styles = StyleSheet.create({
   outline: { borderRadius: radius.control },
-  value: { paddingHorizontal: 0, textAlign: "center" },
-  valueWithUnit: { paddingStart: spacing.md },
+  value: { minWidth: 0, paddingHorizontal: 0, textAlign: "center" },
+  valueWithUnit: { minWidth: 0, paddingHorizontal: spacing.md },
   unit: {
     position: "absolute",
     top: 0,

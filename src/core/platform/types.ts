@@ -25,7 +25,7 @@ export interface SoundService {
   playLossTone(): Promise<void>;
 }
 
-export type HapticPattern = "countdown" | "loss" | "drag";
+type HapticPattern = "countdown" | "loss" | "drag";
 
 export interface HapticService {
   triggerHaptic(pattern: HapticPattern): Promise<void>;

@@ -16,5 +16,7 @@ export function useControlMetrics() {
   const labelLineCount = textScale > 1 ? 2 : 1;
   const stripHeight =
     ROUND_CONTROL_SIZE + labelLineCount * LABEL_LINE_HEIGHT * textScale + 24;
-  return { textScale, labelLineCount, stripHeight };
+  /** The window's width in the units of unscaled text. */
+  const relativeWidth = width / textScale;
+  return { textScale, labelLineCount, stripHeight, relativeWidth };
 }

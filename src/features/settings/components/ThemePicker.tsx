@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { Text, TouchableRipple } from "react-native-paper";
 
 import { AppIcon } from "../../../components/AppIcon";
+import { OptionGrid } from "../../../components/OptionGrid";
 import { RadioGrid } from "../../../components/RadioGrid";
 import { useColumnCount } from "../../../hooks/useColumnCount";
 import { THEME_NAMES } from "../../../models/Settings";
@@ -13,19 +14,35 @@ import { ThemePreview } from "./ThemePreview";
 
 export function ThemePicker() {
   const { t } = useTranslation();
-  const { colors } = useAppTheme();
-  const { value, onChange, isDisabled } = useSetting("theme");
+  const { colors, isHighContrast } = useAppTheme();
+  const setting = useSetting("theme");
+  const { value, onChange, isDisabled } = setting;
   const columnCount = useColumnCount(THEME_NAMES.length, 80);
 
+  const options = THEME_NAMES.map((themeName) => ({
+    value: themeName,
+    label: t(`settings.themes.${themeName}`),
+  }));
+
+  // The previews would be the only colors in high contrast.
+  if (isHighContrast) {
+    return (
+      <OptionGrid
+        {...setting}
+        label={t("settings.theme")}
+        options={options}
+        maxColumnCount={2}
+      />
+    );
+  }
   return (
     // Three columns would leave the fourth theme alone on its row.
     <RadioGrid
       label={t("settings.theme")}
       columnCount={columnCount === 3 ? 2 : columnCount}
     >
-      {THEME_NAMES.map((themeName) => {
+      {options.map(({ value: themeName, label }) => {
         const isSelected = themeName === value;
-        const label = t(`settings.themes.${themeName}`);
         return (
           <TouchableRipple
             key={themeName}

@@ -9,6 +9,9 @@ import { ClockText } from "../ClockText";
 import { MAX_CONTROLS_WIDTH } from "./ControlStrip";
 import { GestureButton } from "./GestureButton";
 
+/** In a narrower window the labels need the icons' space. */
+const MIN_WIDTH_WITH_ICONS = 320;
+
 interface PanelItemProps {
   icon: IconName;
   label: string;
@@ -39,7 +42,7 @@ export function PanelButton({
   isDisabled = false,
 }: PanelButtonProps) {
   const { clock, disabledOpacity, isHighContrast } = useAppTheme();
-  const { textScale } = useControlMetrics();
+  const { textScale, relativeWidth } = useControlMetrics();
 
   return (
     <GestureButton
@@ -49,7 +52,9 @@ export function PanelButton({
       isDisabled={isDisabled}
       style={[styles.item, isDisabled && { opacity: disabledOpacity }]}
     >
-      <AppIcon name={icon} size={22} color={clock.onFrame} />
+      {relativeWidth >= MIN_WIDTH_WITH_ICONS && (
+        <AppIcon name={icon} size={22} color={clock.onFrame} />
+      )}
       <ClockText
         size={15 * textScale}
         color={clock.onFrame}

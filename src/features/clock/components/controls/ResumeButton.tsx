@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { useAnnouncement } from "../../../../hooks/useAnnouncement";
 import { useAppTheme } from "../../../../theme/appTheme";
@@ -17,13 +17,12 @@ interface ResumeButtonProps {
 export function ResumeButton({ onPress }: ResumeButtonProps) {
   const { t } = useTranslation();
   const { accent, onAccent } = useAppTheme().clock;
-  const { width } = useWindowDimensions();
-  const { textScale } = useControlMetrics();
+  const { relativeWidth } = useControlMetrics();
   useAnnouncement(t("clock.status.paused"));
 
   return (
     <PillButton
-      icon={width / textScale >= MIN_WIDTH_WITH_ICON ? "play" : undefined}
+      icon={relativeWidth >= MIN_WIDTH_WITH_ICON ? "play" : undefined}
       label={t("clock.resume")}
       onPress={onPress}
       backgroundColor={accent}

@@ -76,9 +76,10 @@ function formatOutcome(
   const timeLeft = t("result.timeLeft", {
     time: formatClockTime(clock.remainingMs),
   });
-  const phase = isInOvertime(clock)
-    ? [formatPhase(clock, game.presetSnapshot[color], t)]
-    : [];
+  const phase =
+    game.result === null && isInOvertime(clock)
+      ? [formatPhase(clock, game.presetSnapshot[color], t)]
+      : [];
   return { title: formatResult(game, t), details: [timeLeft, ...phase, moves] };
 }
 
