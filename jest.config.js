@@ -31,5 +31,10 @@ module.exports = {
   testTimeout: 60_000,
   collectCoverageFrom: ["src/**/*.{ts,tsx}", "!src/**/*.d.ts"],
   coverageDirectory: "build/coverage",
+  coverageThreshold: {
+    global: { branches: 90, functions: 95, lines: 95, statements: 95 },
+    "src/core/clock/": { branches: 100 },
+    "src/core/cues/": { branches: 100 },
+  },
   coverageReporters: ["text-summary", "html"],
 };

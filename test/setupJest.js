@@ -1,3 +1,4 @@
+import { Dimensions } from "react-native";
 import { setUpTests } from "react-native-reanimated";
 
 jest.mock(
@@ -6,3 +7,6 @@ jest.mock(
 );
 
 setUpTests();
+
+const PHONE = { width: 390, height: 844, scale: 3, fontScale: 1 };
+Dimensions.set({ window: PHONE, screen: PHONE });

@@ -1,4 +1,4 @@
-import { buildStoredValues } from "../builders";
+import { buildPreset, buildStoredValues } from "../builders";
 
 const TOUCH_GUARD_MS = 300;
 
@@ -73,4 +73,34 @@ export async function createTouchscreen(page) {
       await dispatch("touchEnd", [finger]);
     },
   };
+}
+
+/** Needs `page.clock` installed. */
+export async function longPress(page, name, durationMs) {
+  const touchscreen = await createTouchscreen(page);
+  await touchscreen.putDown(0, getButton(page, name));
+  await page.clock.runFor(durationMs);
+  await touchscreen.lift(0);
+}
+
+/** From here on, time passes only through `page.clock`. */
+async function freezeTime(page) {
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 1000);
+}
+
+/** Opens a ready game of a preset with the time controls `black` and `white`. */
+export async function openClock(page, { black, white } = {}) {
+  const preset = buildPreset({ black, white, favoriteOrder: 0 });
+  await openPreview(page, { stored: { presets: [preset] } });
+  await getPresetRow(page, preset.name).tap();
+  await getButton(page, "Start").tap();
+  await getHalf(page, "black").waitFor();
+}
+
+/** Like `openClock`, with time frozen and Black's clock started. */
+export async function startGame(page, timeControls) {
+  await page.clock.install();
+  await openClock(page, timeControls);
+  await freezeTime(page);
+  await getHalf(page, "black").tap();
 }

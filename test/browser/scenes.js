@@ -12,6 +12,7 @@ import {
   getButton,
   getHalf,
   getPresetRow,
+  longPress,
   tapGuarded,
 } from "./preview";
 
@@ -116,13 +117,15 @@ const hold = (getLocator, durationMs) => async (page, t) => {
   await (await createTouchscreen(page)).putDown(0, getLocator(page, t));
   await page.clock.runFor(durationMs);
 };
-const holdResign = (durationMs) =>
-  hold((page, t) => getButton(page, t("clock.resign")), durationMs);
+const holdResign = hold((page, t) => getButton(page, t("clock.resign")), 700);
 const liftTeach = hold((page) => getPresetRow(page, "Teach"), 600);
 
 const PAUSED = [tap("savedGame.resume")];
 const RUNNING = [...PAUSED, tapPanel("clock.resume")];
-const RESIGNING = [...PAUSED, holdResign(1600)];
+const RESIGNING = [
+  ...PAUSED,
+  (page, t) => longPress(page, t("clock.resign"), 1600),
+];
 const ADJUSTING = [...PAUSED, tapPanel("referee.adjust")];
 const ENDING = [...PAUSED, tapPanel("referee.endGame")];
 const EDITING = [openRow(0), tap("setup.edit")];
@@ -218,7 +221,7 @@ export const SCENES = {
   },
   "clock-warning": {
     stored: LOW_ON_TIME,
-    steps: [...RUNNING, holdResign(700)],
+    steps: [...RUNNING, holdResign],
   },
   "clock-last-period": { stored: LAST_PERIOD, steps: RUNNING },
   "clock-longest-main": { stored: LONGEST_MAIN_TIME, steps: PAUSED },
