@@ -1,6 +1,7 @@
 const reactNativeConfig = require("@react-native/eslint-config/flat");
 const importPlugin = require("eslint-plugin-import");
 const simpleImportSort = require("eslint-plugin-simple-import-sort");
+const globals = require("globals");
 const typescriptEslint = require("typescript-eslint");
 
 /** Directories of src/, highest first. A layer imports only from the layers after it. */
@@ -90,6 +91,11 @@ module.exports = [
         ...NETWORK_GLOBALS.map((property) => ({ property })),
       ],
     },
+  },
+  {
+    // These files pass functions to the page.
+    files: ["test/browser/**", "__tests__/e2e/**", "scripts/bench/**"],
+    languageOptions: { globals: globals.browser },
   },
   {
     files: ["test/**/*.js"],

@@ -33,7 +33,7 @@ module.exports = defineConfig({
       testDir: "scripts/screenshots",
       use: { deviceScaleFactor: 2 },
     },
-    { name: "bench", testDir: "scripts/bench" },
+    { name: "bench", testDir: "scripts/bench", timeout: 600_000 },
   ],
   webServer: {
     command: `npm run build:preview && vite preview --config dev/vite.config.mts --port ${PORT} --strictPort`,

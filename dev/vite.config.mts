@@ -18,7 +18,7 @@ const worklets: Plugin = {
         babelrc: false,
         configFile: false,
         sourceMaps: true,
-        parserOpts: { plugins: ["jsx"] },
+        parserOpts: { plugins: ["jsx", "typescript"] },
         plugins: ["react-native-worklets/plugin"],
       });
       return { code: result?.code ?? code, map: result?.map };
