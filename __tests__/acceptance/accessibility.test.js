@@ -1,7 +1,6 @@
 import { act, fireEvent, screen, within } from "@testing-library/react-native";
 import { AccessibilityInfo, Platform } from "react-native";
 import { createGestureController } from "react-native-gesture-handler/jest-utils";
-import { getAnimatedStyle } from "react-native-reanimated";
 
 import {
   getHalf,
@@ -246,8 +245,6 @@ describe("announcements", () => {
 });
 
 describe("motion", () => {
-  const getPulse = () => within(getHalf("black")).getByTestId("cue-pulse");
-
   describe.each([
     ["system", false, false],
     ["system", true, true],
@@ -275,9 +272,10 @@ describe("motion", () => {
 
       test(`a cue has ${isReduced ? "no" : "a"} pulse`, async () => {
         await advanceTime(1000);
-        await advanceTime(50);
 
-        expect(getAnimatedStyle(getPulse()).opacity === 0).toBe(isReduced);
+        expect(
+          within(getHalf("black")).queryByTestId("cue-pulse") === null,
+        ).toBe(isReduced);
       });
     },
   );

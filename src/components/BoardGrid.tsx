@@ -17,11 +17,10 @@ const STAR_POINTS = [
 
 interface BoardGridProps {
   color: string;
-  isVisible?: boolean;
 }
 
 /** A faint Go board that fills its parent. High contrast has none. */
-function BoardGridView({ color, isVisible = true }: BoardGridProps) {
+function BoardGridView({ color }: BoardGridProps) {
   const { isHighContrast } = useAppTheme();
   const { width, height, onLayout } = useLayoutSize();
   if (isHighContrast) {
@@ -34,11 +33,7 @@ function BoardGridView({ color, isVisible = true }: BoardGridProps) {
   ].join("");
 
   return (
-    <View
-      style={[styles.grid, !isVisible && styles.hidden]}
-      onLayout={onLayout}
-      aria-hidden
-    >
+    <View style={styles.grid} onLayout={onLayout} aria-hidden>
       <Svg width={width} height={height}>
         <Path d={path} stroke={color} strokeWidth={1.25} />
         {STAR_POINTS.map(({ column, row }) => (
@@ -69,5 +64,4 @@ function getLineOffsets(length: number, cellSize: number): number[] {
 
 const styles = StyleSheet.create({
   grid: { ...StyleSheet.absoluteFill, opacity: 0.09, pointerEvents: "none" },
-  hidden: { opacity: 0 },
 });

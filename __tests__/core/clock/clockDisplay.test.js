@@ -1,3 +1,4 @@
+import { replaceClock } from "../../../src/core/clock/activeGame";
 import { getClockDisplay } from "../../../src/core/clock/clockDisplay";
 import { advanceGame, pauseGame } from "../../../src/core/clock/transitions";
 import {
@@ -46,4 +47,21 @@ describe("the warning", () => {
 
     expect(getClockDisplay(paused, "black").isWarning).toBe(false);
   });
+});
+
+test.each([
+  [500, true],
+  [600, false],
+])("%d ms after a cue, isCueRecent is %s", (elapsedMs, expected) => {
+  const activeGame = advanceGame(
+    playGame({ black: buildAbsolute(5000) }),
+    getEventTime(elapsedMs),
+  );
+
+  const announced = replaceClock(activeGame, {
+    ...activeGame.clocks.black,
+    lastAnnounced: 5,
+  });
+
+  expect(getClockDisplay(announced, "black").isCueRecent).toBe(expected);
 });

@@ -9,6 +9,7 @@ import { hasCountdown, isInOvertime } from "./playerClock";
 
 const WARNING_MS = 10 * SECOND_MS;
 const SHORT_PERIOD_WARNING_MS = 5 * SECOND_MS;
+const RECENT_CUE_MS = 500;
 
 /**
  * What one half shows, with `remainingMs` rounded for display.
@@ -19,6 +20,8 @@ export interface ClockDisplay extends PlayerClock {
   gameState: Game["state"];
   isCurrent: boolean;
   isWarning: boolean;
+  /** Whether the running clock has just passed the second of its last cue. */
+  isCueRecent: boolean;
 }
 
 export function getClockDisplay(
@@ -28,14 +31,19 @@ export function getClockDisplay(
   const clock = clocks[color];
   const timeControl = game.presetSnapshot[color];
   const isCurrent = game.currentColor === color;
+  const isRunning = isCurrent && game.state === "running";
+  const remainingMs = roundUpForDisplay(clock.remainingMs);
   return {
     ...clock,
-    remainingMs: roundUpForDisplay(clock.remainingMs),
+    remainingMs,
     timeControl,
     gameState: game.state,
     isCurrent,
-    isWarning:
-      isCurrent && game.state === "running" && isLowOnTime(clock, timeControl),
+    isWarning: isRunning && isLowOnTime(clock, timeControl),
+    isCueRecent:
+      isRunning &&
+      clock.lastAnnounced !== null &&
+      clock.lastAnnounced * SECOND_MS - remainingMs <= RECENT_CUE_MS,
   };
 }
 

@@ -61,7 +61,6 @@ export function ClockFace({ color, onActivate }: ClockFaceProps) {
     width * 0.86,
     (height - 2 * padding - rowsHeight - caption.height) * 0.88,
   );
-  const hasPeriodBar = isHighlighted(tone) && isInOvertime(display);
 
   return (
     <View
@@ -71,10 +70,9 @@ export function ClockFace({ color, onActivate }: ClockFaceProps) {
       style={styles.half}
     >
       <HalfBackground tone={tone} />
-      <CuePulse
-        lastAnnounced={display.lastAnnounced}
-        color={isHighlighted(tone) ? colors.border : "transparent"}
-      />
+      {display.isCueRecent && (
+        <CuePulse key={display.lastAnnounced} color={colors.border} />
+      )}
       <View
         style={[
           styles.content,
@@ -98,9 +96,13 @@ export function ClockFace({ color, onActivate }: ClockFaceProps) {
             isBold={isCurrent}
           />
           <View
-            style={[styles.periodBar, { height: PERIOD_BAR_HEIGHT * scale }]}
+            style={[
+              styles.periodBar,
+              { height: PERIOD_BAR_HEIGHT * scale },
+              !isHighlighted(tone) && styles.hidden,
+            ]}
           >
-            {hasPeriodBar && (
+            {isInOvertime(display) && (
               <PeriodBar
                 fraction={remainingMs / timeControl.periodMs}
                 color={colors.text}
@@ -143,5 +145,6 @@ const styles = StyleSheet.create({
   content: { flex: 1, pointerEvents: "none" },
   center: { flex: 1, alignItems: "center", justifyContent: "center" },
   periodBar: { width: "72%", maxWidth: 520, justifyContent: "center" },
+  hidden: { opacity: 0 },
   caption: { alignSelf: "stretch" },
 });

@@ -14,28 +14,27 @@ import { radius } from "../../../../theme/tokens";
 const PULSE_DURATION_MS = 400;
 
 interface CuePulseProps {
-  lastAnnounced: number | null;
   color: string;
 }
 
-/** Thickens the half's border once for each countdown cue. */
-function CuePulseView({ lastAnnounced, color }: CuePulseProps) {
+/** Thickens the half's border and fades out, starting when it mounts. */
+function CuePulseView({ color }: CuePulseProps) {
   const isMotionReduced = useAtomValue(isMotionReducedAtom);
-  const opacity = useSharedValue(0);
+  const opacity = useSharedValue(1);
   const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
 
   useEffect(() => {
-    if (lastAnnounced !== null && !isMotionReduced) {
-      opacity.set(1);
-      opacity.set(
-        withTiming(0, {
-          duration: PULSE_DURATION_MS,
-          reduceMotion: ReduceMotion.Never,
-        }),
-      );
-    }
-  }, [lastAnnounced, isMotionReduced, opacity]);
+    opacity.set(
+      withTiming(0, {
+        duration: PULSE_DURATION_MS,
+        reduceMotion: ReduceMotion.Never,
+      }),
+    );
+  }, [opacity]);
 
+  if (isMotionReduced) {
+    return null;
+  }
   return (
     <Animated.View
       testID="cue-pulse"

@@ -14,7 +14,8 @@ interface HalfBackgroundProps {
 /** The fill, grid and border lie behind the content, so a turn switch changes no layout. */
 function HalfBackgroundView({ tone }: HalfBackgroundProps) {
   const theme = useAppTheme();
-  const { background, text, border } = getToneColors(tone, theme.clock);
+  const { onActive, onWarning } = theme.clock;
+  const { background, border } = getToneColors(tone, theme.clock);
 
   return (
     <View
@@ -24,7 +25,12 @@ function HalfBackgroundView({ tone }: HalfBackgroundProps) {
         getContrastOutline(theme),
       ]}
     >
-      <BoardGrid color={text} isVisible={isHighlighted(tone)} />
+      {/* The grid is hidden, not unmounted or recolored, so that a turn switch redraws no SVG. */}
+      <View
+        style={[StyleSheet.absoluteFill, !isHighlighted(tone) && styles.hidden]}
+      >
+        <BoardGrid color={tone === "warning" ? onWarning : onActive} />
+      </View>
       <View
         style={[
           styles.border,
@@ -52,5 +58,6 @@ const styles = StyleSheet.create({
     borderWidth: 5,
   },
   insideOutline: { borderRadius: radius.panel - 2 },
+  hidden: { opacity: 0 },
   dashed: { borderStyle: "dashed" },
 });
