@@ -159,6 +159,14 @@ describe("one bad record", () => {
     },
   );
 
+  test("is reported at one launch only", async () => {
+    const { storage } = await load(buildStoredValues({ presets: [null] }));
+
+    const { store } = await load(storage.values);
+
+    expect(store.get(dataLossesAtom)).toEqual([]);
+  });
+
   test("among the settings takes its default alone", async () => {
     const { store } = await load(
       buildStoredValues({ settings: { theme: "neon", cueBeep: true } }),

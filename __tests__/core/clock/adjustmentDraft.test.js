@@ -42,3 +42,14 @@ test.each([
     errors,
   });
 });
+
+test("a Canadian period accepts a count of stones", () => {
+  const ranges = {
+    remainingMs: RANGES.remainingMs,
+    stonesLeft: { min: 1, max: 5 },
+  };
+
+  expect(parseAdjustmentDraft({ stonesLeft: "4" }, ranges).adjustment).toEqual({
+    stonesLeft: 4,
+  });
+});

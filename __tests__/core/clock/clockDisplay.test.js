@@ -65,3 +65,21 @@ test.each([
 
   expect(getClockDisplay(announced, "black").isCueRecent).toBe(expected);
 });
+
+test("before any cue, isCueRecent is false", () => {
+  expect(getClockDisplay(playGame(), "black").isCueRecent).toBe(false);
+});
+
+test("while paused, isCueRecent is false", () => {
+  const paused = pauseGame(
+    playGame({ black: buildAbsolute(5000) }),
+    getEventTime(0),
+  );
+
+  const announced = replaceClock(paused, {
+    ...paused.clocks.black,
+    lastAnnounced: 5,
+  });
+
+  expect(getClockDisplay(announced, "black").isCueRecent).toBe(false);
+});

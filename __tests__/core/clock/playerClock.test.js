@@ -230,7 +230,24 @@ describe("completeMove", () => {
   });
 
   test.each([
+    ["a Canadian period", buildCanadian(0, 5, 60_000)],
+    ["Fischer", buildFischer(60_000, 10_000)],
+  ])("counts each move in %s", (_title, timeControl) => {
+    expect(getClockAfterMoves(timeControl, [1000, 1000]).moves).toBe(2);
+  });
+
+  test.each([
     ["clears lastAnnounced when it adds time", buildFischer(4000, 3000), null],
+    [
+      "clears lastAnnounced when it resets a Japanese period",
+      buildJapanese(0, 3, 5000),
+      null,
+    ],
+    [
+      "clears lastAnnounced when it resets a Canadian period",
+      buildCanadian(0, 1, 5000),
+      null,
+    ],
     ["keeps lastAnnounced when it adds none", buildFischer(4000, 0), 4],
   ])("%s", (_title, timeControl, expected) => {
     const clock = { ...getClockAfter(timeControl, 200), lastAnnounced: 4 };

@@ -46,6 +46,12 @@ describe("undoTap", () => {
     expect(game).toMatchObject({ state: "paused", currentColor: "black" });
   });
 
+  test("returns the turn to White after White's tap", () => {
+    const paused = pauseAt(3000, {}, [1000, 2000]);
+
+    expect(undoTap(paused, LATER).game.currentColor).toBe("white");
+  });
+
   test("has one level", () => {
     const undone = undoTap(pauseAt(3000, {}, [1000, 2000]), LATER);
 
@@ -118,6 +124,23 @@ describe("adjustClocks", () => {
       periodsLeft: 1,
     });
     expect(clocks.white.remainingMs).toBe(59_499.75);
+  });
+
+  test("follows White's own time control", () => {
+    const paused = pauseAt(1000, {
+      black: buildAbsolute(60_000),
+      white: buildJapanese(60_000, 3, 30_000),
+    });
+
+    const { clocks } = adjustClocks(paused, LATER, {
+      black: {},
+      white: { remainingMs: 0 },
+    });
+
+    expect(clocks.white).toMatchObject({
+      phase: "byoyomi",
+      remainingMs: 30_000,
+    });
   });
 
   test("main time 0 moves a player into overtime", () => {

@@ -18,3 +18,7 @@ test.each([
 test("a game that is not running has no tick", () => {
   expect(getTickDelayMs(buildGame(), 0)).toBeNull();
 });
+
+test("the delay follows White's clock during White's turn", () => {
+  expect(getTickDelayMs(playGame({}, [1030]), 1030)).toBe(100);
+});

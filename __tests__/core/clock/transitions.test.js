@@ -17,6 +17,7 @@ import {
   buildAbsolute,
   buildFischer,
   buildGame,
+  buildPreset,
   EPOCH_MS,
 } from "../../../test/builders";
 import { getEventTime, playGame } from "../../../test/gameSteps";
@@ -26,6 +27,12 @@ const WHITE_WINS_ON_TIME = {
   state: "finished",
   result: { winner: "white", reason: "time" },
 };
+
+test("createGame records the id of its preset", () => {
+  const preset = buildPreset({ id: "preset-id" });
+
+  expect(buildGame({ preset }).game.presetId).toBe("preset-id");
+});
 
 describe("tapClock", () => {
   test("the start tap counts no move and adds no increment", () => {
@@ -66,6 +73,10 @@ describe("tapClock", () => {
     expect(playGame(TEN_SECONDS, tapTimestampsMs).game.currentColor).toBe(
       expectedColor,
     );
+  });
+
+  test("a move sets updatedAt from the wall clock", () => {
+    expect(playGame(TEN_SECONDS, [4000]).game.updatedAt).toBe(EPOCH_MS + 4000);
   });
 
   test("a tap after expiry loses on time and counts no move", () => {
@@ -128,14 +139,25 @@ describe("resetGame", () => {
   });
 });
 
-test("resignGame gives the win to the opponent", () => {
-  const paused = pauseGame(playGame(TEN_SECONDS), getEventTime(1000));
+describe("resignGame", () => {
+  test("gives the win to the opponent", () => {
+    const paused = pauseGame(playGame(TEN_SECONDS), getEventTime(1000));
 
-  const { game } = resignGame(paused, getEventTime(2000), "white");
+    const { game } = resignGame(paused, getEventTime(2000), "white");
 
-  expect(game).toMatchObject({
-    state: "finished",
-    result: { winner: "black", reason: "resign" },
+    expect(game).toMatchObject({
+      state: "finished",
+      result: { winner: "black", reason: "resign" },
+    });
+  });
+
+  test.each([
+    ["ready", buildGame()],
+    ["running", playGame()],
+  ])("does not apply to a %s game", (_state, activeGame) => {
+    expect(resignGame(activeGame, getEventTime(1000), "black")).toBe(
+      activeGame,
+    );
   });
 });
 

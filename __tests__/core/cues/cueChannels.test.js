@@ -85,6 +85,14 @@ describe("a countdown cue", () => {
       ["triggerHaptic"],
     ],
     [
+      "beep alone under a silent ringer",
+      {
+        muteState: "mutedByRinger",
+        settings: { cueVoice: false, cueBeep: true },
+      },
+      ["triggerHaptic"],
+    ],
+    [
       "system muting",
       { muteState: "mutedBySystem" },
       ["speakText", "triggerHaptic"],
@@ -106,6 +114,16 @@ describe("a countdown cue", () => {
     expect(
       await getRequests((context) => playCue(COUNTDOWN_CUE, context), options),
     ).toEqual(expected);
+  });
+
+  test("uses the short vibration", () => {
+    const context = createContext({ settings: { cueHaptic: true } });
+
+    playCue(COUNTDOWN_CUE, context);
+
+    expect(context.services.getCalls("triggerHaptic")).toMatchObject([
+      { argument: "countdown" },
+    ]);
   });
 
   test("falls back when a service throws synchronously", () => {

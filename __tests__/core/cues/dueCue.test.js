@@ -12,17 +12,15 @@ import {
   buildGame,
   buildJapanese,
 } from "../../../test/builders";
-import { getEventTime } from "../../../test/gameSteps";
+import { getEventTime, playGame } from "../../../test/gameSteps";
+
+const DEFAULT_SETTINGS = { announcePeriods: true, countDirection: "down" };
 
 const startTap = (activeGame, time) => tapClock(activeGame, time, "black");
 
 /** Applies `[timestampMs, transition]` pairs after the start tap. Returns the text of each cue. */
 function collectCues(black, events, settings = {}) {
-  const cueSettings = {
-    announcePeriods: true,
-    countDirection: "down",
-    ...settings,
-  };
+  const cueSettings = { ...DEFAULT_SETTINGS, ...settings };
   let activeGame = buildGame({ black });
   return [[0, startTap], ...events].flatMap(
     ([timestampMs, transition = advanceGame]) => {
@@ -136,11 +134,29 @@ describe("the phrase at the start of overtime", () => {
   });
 });
 
+test("a turn switch to a player in another phase has no phrase", () => {
+  const previous = playGame({
+    black: buildJapanese(60_000, 3, 30_000),
+    white: buildJapanese(0, 3, 30_000),
+  });
+  const next = tapClock(previous, getEventTime(1000), "black");
+
+  expect(findDueCue(previous, next, DEFAULT_SETTINGS)).toBeNull();
+});
+
 describe("a loss on time", () => {
   test("has one cue, however late", () => {
     expect(collectCues(buildAbsolute(20_000), [[90_000], [90_100]])).toEqual([
       "Time is up",
     ]);
+  });
+
+  test("is marked as a loss", () => {
+    const previous = playGame({ black: buildAbsolute(20_000) });
+
+    const next = advanceGame(previous, getEventTime(20_000));
+
+    expect(findDueCue(previous, next, DEFAULT_SETTINGS).isLoss).toBe(true);
   });
 
   test("has a cue without words when announcePeriods is off", () => {

@@ -74,16 +74,34 @@ describe("a snapshot is invalid with", () => {
       { clocks: [black, { ...white, remainingMs: 60_001 }] },
     ],
     ["no periods", { clocks: [{ ...black, periodsLeft: 0 }, white] }],
+    ["too many periods", { clocks: [{ ...black, periodsLeft: 4 }, white] }],
+    ["no stones", { clocks: [black, { ...white, stonesLeft: 0 }] }],
     ["too many stones", { clocks: [black, { ...white, stonesLeft: 6 }] }],
     [
       "the phase of another system",
       { clocks: [{ ...black, phase: "canadian" }, white] },
     ],
+    [
+      "a Canadian clock in byo-yomi",
+      { clocks: [black, { ...white, phase: "byoyomi" }] },
+    ],
+    ["a fractional move count", { clocks: [{ ...black, moves: 1.5 }, white] }],
+    ["a negative move count", { clocks: [{ ...black, moves: -1 }, white] }],
     ["an expired clock", { clocks: [{ ...black, phase: "done" }, white] }],
     ["one color twice", { clocks: [black, black] }],
     ["one clock", { clocks: [black] }],
     ["another game's id", { gameId: "other" }],
     ["a finished game", { game: { ...VALID.game, state: "finished" } }],
+    [
+      "a game that has not started",
+      { game: { ...VALID.game, state: "ready" } },
+    ],
+    [
+      "a result",
+      {
+        game: { ...VALID.game, result: { winner: "black", reason: "resign" } },
+      },
+    ],
     ["a date out of range", { savedAt: 1e20 }],
   ])("%s", (_title, changes) => {
     expect(decodeJson({ ...VALID, ...changes })).toBeNull();

@@ -46,6 +46,17 @@ test("only the newest of the waiting values is written", async () => {
   expect(storage.readJson("snapshot").value).toBe(3);
 });
 
+test("a replaced operation reports no result", async () => {
+  storage.failOn("setItem", "presets");
+  enqueue("presets", { value: 1 });
+  storage.recover();
+
+  enqueue("presets", { value: 2 });
+  await jest.runAllTimersAsync();
+
+  expect(results).toEqual([true]);
+});
+
 test("a slow key does not delay another", () => {
   storage.getBehavior = (_method, key) => ({
     delayMs: key === "presets" ? 500 : 0,
