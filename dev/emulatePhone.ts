@@ -20,4 +20,5 @@ export function emulatePhone(root: HTMLElement): void {
   );
 
   AccessibilityInfo.sendAccessibilityEvent = () => {};
+  AccessibilityInfo.announceForAccessibilityWithOptions = () => {};
 }

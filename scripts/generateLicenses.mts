@@ -18,7 +18,8 @@ interface PackageManifest {
   license: string;
 }
 
-const FONT_LICENSES: License[] = [
+/** What ships without passing through Metro. */
+const ASSET_LICENSES: License[] = [
   {
     name: "Barlow",
     license: "OFL-1.1",
@@ -29,11 +30,17 @@ const FONT_LICENSES: License[] = [
     license: "Apache-2.0",
     text: "Icons by the Pictogrammers community, under the Apache License, Version 2.0: https://www.apache.org/licenses/LICENSE-2.0",
   },
+  {
+    name: "Mute",
+    license: "MIT",
+    text: "Copyright (c) 2017 Akram Hussein. Detects the iOS silent switch. Published under the MIT license.",
+  },
 ];
 
 /** Joins the hard-wrapped lines of each paragraph, so that the text reflows on a phone. */
 function readLicenseText(file: string): string {
   return readFileSync(file, "utf8")
+    .replace(/^[-=]{5,}$/gm, "")
     .trim()
     .split(/\n\s*\n/)
     .map((paragraph) => paragraph.replace(/\s+/g, " ").trim())
@@ -75,5 +82,5 @@ const packageLicenses = [...licensesByName.values()].sort((a, b) =>
 
 writeFileSync(
   OUTPUT_FILE,
-  `${JSON.stringify([...FONT_LICENSES, ...packageLicenses], null, 2)}\n`,
+  `${JSON.stringify([...ASSET_LICENSES, ...packageLicenses], null, 2)}\n`,
 );

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, within } from "@testing-library/react-native";
-import { AccessibilityInfo, Platform } from "react-native";
+import { AccessibilityInfo, Keyboard, Platform } from "react-native";
 import { createGestureController } from "react-native-gesture-handler/jest-utils";
 
 import {
@@ -26,7 +26,7 @@ import {
 import { buildAbsolute, buildPreset } from "../../test/builders";
 
 /** A screen reader's double tap on a gesture-driven button, as each platform delivers it. */
-async function activate(name) {
+async function activateButton(name) {
   if (Platform.OS === "ios") {
     fireEvent(getButton(name), "accessibilityTap");
     await flushPromises();
@@ -57,7 +57,7 @@ function describeControls() {
 }
 
 beforeEach(() => {
-  AccessibilityInfo.announceForAccessibility.mockClear();
+  AccessibilityInfo.announceForAccessibilityWithOptions.mockClear();
   AccessibilityInfo.sendAccessibilityEvent.mockClear();
 });
 
@@ -73,16 +73,16 @@ test("a screen-reader user can create a preset, reorder it, play, pause, reset a
 
   await pressButton(/^Teach,/);
   await pressButton("Start");
-  await activate("Black, 10 minutes, main time, tap to start");
+  await activateButton("Black, 10 minutes, main time, tap to start");
   await advanceTime(2000);
-  await activate("Black, 9 minutes 58 seconds, main time, your turn");
-  await activate("Pause");
-  await activate("Tap to resume");
-  await activate("Reset");
+  await activateButton("Black, 9 minutes 58 seconds, main time, your turn");
+  await activateButton("Pause");
+  await activateButton("Tap to resume");
+  await activateButton("Reset");
   await pressButton("Reset");
-  await activate("Black, 10 minutes, main time, tap to start");
-  await activate("Resign");
-  await activate("White resigns");
+  await activateButton("Black, 10 minutes, main time, tap to start");
+  await activateButton("Resign");
+  await activateButton("White resigns");
 
   expect(screen.getByText("Black wins by resignation")).toBeOnTheScreen();
 });
@@ -109,11 +109,11 @@ describe("roles, labels and states", () => {
     expect(describeControls()).toEqual([
       "button: Back",
       "button: Edit preset",
-      "button: 9×9",
-      "button: 13×13",
-      "button: 19×19 (checked)",
-      "button: Black (checked)",
-      "button: White",
+      "button: 9×9, Board size",
+      "button: 13×13, Board size",
+      "button: 19×19, Board size (checked)",
+      "button: Black, First to move (checked)",
+      "button: White, First to move",
       "switch: Tournament Lock",
       "button: Start",
     ]);
@@ -126,9 +126,9 @@ describe("roles, labels and states", () => {
     expect(describeControls()).toEqual([
       "button: Close",
       "button: Save",
-      "button: 9×9",
-      "button: 13×13",
-      "button: 19×19 (checked)",
+      "button: 9×9, Board size",
+      "button: 13×13, Board size",
+      "button: 19×19, Board size (checked)",
       "switch: Same for both (checked)",
       "radio: Japanese (checked)",
       "radio: Canadian",
@@ -180,8 +180,8 @@ describe("roles, labels and states", () => {
       "switch: Vibration (checked)",
       "switch: Turn click (checked)",
       "switch: Announce periods (checked)",
-      "button: Down (checked)",
-      "button: System (checked)",
+      "button: Down, Count direction (checked)",
+      "button: System, Reduce motion (checked)",
       "radio: System (checked)",
     ]);
   });
@@ -202,11 +202,23 @@ test("a favorite offers only the moves that are possible", async () => {
   ]);
 });
 
+test("a dialog closes the keyboard", async () => {
+  await launchApp();
+  await pressButton("Create");
+  typeText("Name", "Teach");
+  const dismiss = jest.spyOn(Keyboard, "dismiss");
+
+  await pressButton("Close");
+
+  expect(dismiss).toHaveBeenCalled();
+});
+
 test("a dialog takes the focus and hides the screen behind it", async () => {
   await openSavedGame();
   AccessibilityInfo.sendAccessibilityEvent.mockClear();
 
   await tapAfterGuard("End game");
+  await advanceTime(300);
 
   expect(AccessibilityInfo.sendAccessibilityEvent.mock.calls).toEqual([
     [expect.anything(), "focus"],
@@ -216,7 +228,9 @@ test("a dialog takes the focus and hides the screen behind it", async () => {
 
 describe("announcements", () => {
   const getAnnouncements = () =>
-    AccessibilityInfo.announceForAccessibility.mock.calls.flat();
+    AccessibilityInfo.announceForAccessibilityWithOptions.mock.calls.map(
+      ([text]) => text,
+    );
 
   test("include a pause", async () => {
     await startGame();

@@ -11,7 +11,6 @@ import {
   tapAfterGuard,
   tapControl,
   tapHalf,
-  TOUCH_GUARD_MS,
 } from "../../test/app/clock";
 import { pressButton } from "../../test/app/controls";
 import {
@@ -20,6 +19,7 @@ import {
   setForeground,
 } from "../../test/app/launchApp";
 import { buildAbsolute } from "../../test/builders";
+import { TOUCH_GUARD_MS } from "../../test/constants";
 
 const ONE_MINUTE = { black: buildAbsolute(60_000) };
 
@@ -45,9 +45,8 @@ describe("Resign", () => {
   test("Cancel leaves the game paused", async () => {
     await startGame();
     await longPress("Resign", 1500);
-    await advanceTime(TOUCH_GUARD_MS);
 
-    await pressButton("Cancel");
+    await tapAfterGuard("Cancel");
 
     expect(screen.getByText("Tap to resume")).toBeOnTheScreen();
   });
@@ -58,7 +57,7 @@ describe("Resign", () => {
     await advanceTime(TOUCH_GUARD_MS - 1);
 
     await tapControl("Black resigns");
-    await pressButton("Cancel");
+    await tapControl("Cancel");
 
     expect(screen.getByText("Who resigns?")).toBeOnTheScreen();
   });
@@ -95,6 +94,17 @@ describe("Reset", () => {
     await tapHalf("black");
 
     expect(storage.readJson("snapshot").clocks[0].remainingMs).toBe(59_500);
+  });
+
+  test("a press that completes behind a dialog does nothing", async () => {
+    await startGame();
+    const reset = createGestureController("Reset");
+    act(() => reset.begin());
+    await longPress("Resign", 1500);
+
+    act(() => reset.activate());
+
+    expect(screen.getByText("Who resigns?")).toBeOnTheScreen();
   });
 
   test("a press of 1.5 s restores the starting clocks", async () => {
@@ -134,6 +144,27 @@ describe("Pause", () => {
     await startGame();
     await tapControl("Pause");
     await advanceTime(TOUCH_GUARD_MS - 1);
+
+    await tapControl("Tap to resume");
+
+    expect(screen.getByText("Tap to resume")).toBeOnTheScreen();
+  });
+
+  test("a double tap on Tap to resume does not pause", async () => {
+    await startGame();
+    await tapControl("Pause");
+    await tapAfterGuard("Tap to resume");
+
+    await tapControl("Pause");
+
+    expect(screen.getByText("YOUR TURN")).toBeOnTheScreen();
+  });
+
+  test("a double tap on a dialog's button does not resume", async () => {
+    await startGame();
+    await tapControl("Pause");
+    await tapAfterGuard("End game");
+    await pressButton("Cancel");
 
     await tapControl("Tap to resume");
 
@@ -226,7 +257,7 @@ describe("the back button", () => {
 });
 
 describe("keep-awake", () => {
-  test("holds only while the Clock is open", async () => {
+  test("is on only while the Clock is open", async () => {
     const { device } = await openClock();
     expect(device.isKeptAwake).toBe(true);
 

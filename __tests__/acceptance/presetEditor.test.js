@@ -77,6 +77,33 @@ describe("a new preset", () => {
     ]);
   });
 
+  test("proposes the current main time as the Fischer cap", async () => {
+    await chooseOption(`${BOTH}, Time system`, "Fischer");
+    typeText(`${BOTH}, Main time, minutes`, "30");
+
+    await toggleSwitch("Maximum time");
+
+    expect(screen.getByText("30m + 10s, max 30m")).toBeOnTheScreen();
+  });
+
+  test("can be opened from the snackbar after it is saved", async () => {
+    await pressButton("Save");
+
+    await pressButton("Open");
+
+    expect(screen.getByRole("heading", { name: "Teach" })).toBeOnTheScreen();
+  });
+
+  test("gives White Black's current values until White has its own", async () => {
+    await toggleSwitch("Same for both");
+    await toggleSwitch("Same for both");
+    typeText(`${BOTH}, Periods`, "7");
+
+    await toggleSwitch("Same for both");
+
+    expect(screen.getByLabelText("White, Periods")).toHaveDisplayValue("7");
+  });
+
   test("with a Fischer cap below the main time is not saved", async () => {
     await chooseOption(`${BOTH}, Time system`, "Fischer");
     await toggleSwitch("Maximum time");

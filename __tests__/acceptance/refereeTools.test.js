@@ -120,7 +120,7 @@ describe("Adjust", () => {
     typeText("Black, Time, seconds", "4");
     await pressButton("Apply");
 
-    await tapControl("Tap to resume");
+    await tapAfterGuard("Tap to resume");
     await advanceTime(1000);
 
     expect(services.getCalls("speakText")).toMatchObject([

@@ -51,6 +51,15 @@ test("the turn switches on touch-down, and the release does nothing", async () =
   });
 });
 
+test("a double tap on Start does not start the game", async () => {
+  await openClock();
+  await advanceTime(150);
+
+  sendTouch("black", "down", { absoluteY: 800 });
+
+  expect(screen.getByText("TAP TO START")).toBeOnTheScreen();
+});
+
 test("White can tap while Black's finger is still down", async () => {
   await startGame();
   await advanceTime(1000);

@@ -34,14 +34,16 @@ const DEFAULT_SETTINGS = {
   reduceMotion: "system",
 };
 
-async function load(storedValues, device) {
+async function loadStore(storedValues, device) {
   const services = createFakeServices(storedValues, device);
   return { store: await createTestStore(services), storage: services.storage };
 }
 
 describe("version 1", () => {
-  test("presets load whole", async () => {
-    const { store } = await load({ presets: JSON.stringify(presetsFixture) });
+  test("presets load completely", async () => {
+    const { store } = await loadStore({
+      presets: JSON.stringify(presetsFixture),
+    });
 
     expect(getFavorites(store.get(presetsAtom))).toMatchObject([
       { name: "Korea 40s" },
@@ -49,16 +51,20 @@ describe("version 1", () => {
     ]);
   });
 
-  test("settings load whole", async () => {
-    const { store } = await load({ settings: JSON.stringify(settingsFixture) });
+  test("settings load completely", async () => {
+    const { store } = await loadStore({
+      settings: JSON.stringify(settingsFixture),
+    });
 
     expect({ schemaVersion: 1, ...store.get(settingsAtom) }).toEqual(
       settingsFixture,
     );
   });
 
-  test("the snapshot loads whole, paused", async () => {
-    const { store } = await load({ snapshot: JSON.stringify(snapshotFixture) });
+  test("the snapshot loads completely, paused", async () => {
+    const { store } = await loadStore({
+      snapshot: JSON.stringify(snapshotFixture),
+    });
 
     const { game, clocks } = store.get(activeGameAtom);
     expect(game).toEqual({ ...snapshotFixture.game, state: "paused" });
@@ -68,7 +74,7 @@ describe("version 1", () => {
 
 describe("a first launch", () => {
   test("writes nothing", async () => {
-    const { storage } = await load({});
+    const { storage } = await loadStore({});
 
     expect(storage.values).toEqual({});
   });
@@ -77,7 +83,7 @@ describe("a first launch", () => {
     ["ja", "ja"],
     ["fr", "en"],
   ])("on a device in %s speaks %s", async (languageCode, voiceLang) => {
-    const { store } = await load({}, { languageCodes: [languageCode] });
+    const { store } = await loadStore({}, { languageCodes: [languageCode] });
 
     expect(store.get(settingsAtom)).toEqual({ ...DEFAULT_SETTINGS, voiceLang });
   });
@@ -93,21 +99,21 @@ describe.each([
   ["wrong types", '{"schemaVersion":1,"customPresets":7,"theme":7,"game":7}'],
 ])("%s", (_title, json) => {
   test("as the snapshot is deleted with a notice", async () => {
-    const { store, storage } = await load({ snapshot: json });
+    const { store, storage } = await loadStore({ snapshot: json });
 
     expect(store.get(dataLossesAtom)).toEqual(["snapshotDropped"]);
     expect(storage.values).toEqual({});
   });
 
   test("as the presets leaves the built-ins, with a notice", async () => {
-    const { store } = await load({ presets: json });
+    const { store } = await loadStore({ presets: json });
 
     expect(store.get(presetsAtom)).toEqual(BUILT_IN_PRESETS);
     expect(store.get(dataLossesAtom)).toEqual(["presetsDropped"]);
   });
 
   test("as the settings gives the defaults", async () => {
-    const { store } = await load({ settings: json });
+    const { store } = await loadStore({ settings: json });
 
     expect(store.get(settingsAtom)).toEqual(DEFAULT_SETTINGS);
   });
@@ -149,7 +155,7 @@ describe("one bad record", () => {
         buildPreset({ name: "B", favoriteOrder: 2 }),
       ];
 
-      const { store } = await load(buildStoredValues({ presets }));
+      const { store } = await loadStore(buildStoredValues({ presets }));
 
       expect(getFavorites(store.get(presetsAtom))).toMatchObject([
         { name: "A", favoriteOrder: 0 },
@@ -160,15 +166,15 @@ describe("one bad record", () => {
   );
 
   test("is reported at one launch only", async () => {
-    const { storage } = await load(buildStoredValues({ presets: [null] }));
+    const { storage } = await loadStore(buildStoredValues({ presets: [null] }));
 
-    const { store } = await load(storage.values);
+    const { store } = await loadStore(storage.values);
 
     expect(store.get(dataLossesAtom)).toEqual([]);
   });
 
   test("among the settings takes its default alone", async () => {
-    const { store } = await load(
+    const { store } = await loadStore(
       buildStoredValues({ settings: { theme: "neon", cueBeep: true } }),
     );
 
@@ -186,7 +192,7 @@ describe("a newer schemaVersion", () => {
     ["presets", toggleFavoriteAtom, BUILT_IN_PRESETS[0].id],
     ["settings", updateSettingsAtom, { theme: "slate" }],
   ])("of %s is never overwritten", async (key, actionAtom, argument) => {
-    const { store, storage } = await load({ [key]: NEWER_JSON });
+    const { store, storage } = await loadStore({ [key]: NEWER_JSON });
 
     store.set(actionAtom, argument);
 
@@ -195,7 +201,7 @@ describe("a newer schemaVersion", () => {
   });
 
   test("of the snapshot is dropped with a notice", async () => {
-    const { store } = await load({
+    const { store } = await loadStore({
       snapshot: JSON.stringify({ ...buildSnapshot(), schemaVersion: 2 }),
     });
 

@@ -66,7 +66,7 @@ async function playWithUnreliableStorage(
   return { store, storage };
 }
 
-async function relaunch(storage) {
+async function relaunchStore(storage) {
   const store = await createTestStore(createFakeServices(storage.values));
   return store.get(activeGameAtom);
 }
@@ -98,7 +98,7 @@ test("a relaunch at any point restores, paused, what the last successful operati
       await playWithUnreliableStorage(scenario, async (storage) => {
         const snapshot = storage.readJson("snapshot");
 
-        const restored = await relaunch(storage);
+        const restored = await relaunchStore(storage);
 
         expect(restored?.game).toEqual(
           snapshot ? { ...snapshot.game, state: "paused" } : undefined,
@@ -122,7 +122,7 @@ test("once storage recovers, the next app-state change stores the game in memory
       store.set(handleForegroundChangeAtom, false);
       await jest.runAllTimersAsync();
 
-      const restored = await relaunch(storage);
+      const restored = await relaunchStore(storage);
       expect(restored?.game).toEqual(store.get(pausedGameAtom)?.game);
       expect(restored?.clocks).toEqual(store.get(pausedGameAtom)?.clocks);
     }),

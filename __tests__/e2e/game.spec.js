@@ -61,15 +61,23 @@ test.describe("with a finger resting on Black's half", () => {
   let touchscreen;
 
   async function tapWithSecondFinger(locator) {
-    await touchscreen.putDown(1, locator);
-    await touchscreen.lift(1);
+    await touchscreen.startTouch(1, locator);
+    await touchscreen.endTouch(1);
+  }
+
+  async function openResignDialog(page) {
+    await touchscreen.startTouch(1, getButton(page, "Resign"));
+    await page.clock.runFor(1600);
+    await touchscreen.endTouch(1);
+    await page.getByRole("dialog").waitFor();
+    await page.clock.runFor(400);
   }
 
   test.beforeEach(async ({ page }) => {
     await startGame(page);
     touchscreen = await createTouchscreen(page);
     await page.clock.runFor(1000);
-    await touchscreen.putDown(0, getHalf(page, "black"));
+    await touchscreen.startTouch(0, getHalf(page, "black"));
     await expect(getHalf(page, "white")).toContainText("YOUR TURN");
     await page.clock.runFor(1000);
   });
@@ -95,11 +103,16 @@ test.describe("with a finger resting on Black's half", () => {
     await expect(getButton(page, "Tap to resume")).toBeVisible();
   });
 
+  test("a resignation can be canceled", async ({ page }) => {
+    await openResignDialog(page);
+
+    await tapWithSecondFinger(getButton(page, "Cancel"));
+
+    await expect(page.getByRole("dialog")).toBeHidden();
+  });
+
   test("resigning works", async ({ page }) => {
-    await touchscreen.putDown(1, getButton(page, "Resign"));
-    await page.clock.runFor(1600);
-    await touchscreen.lift(1);
-    await page.clock.runFor(400);
+    await openResignDialog(page);
 
     await tapWithSecondFinger(getButton(page, "White resigns"));
 

@@ -29,16 +29,16 @@ async function isAbove(page, upperName, lowerName) {
   return upper.y < lower.y;
 }
 
-/** `pointer` has `putDown(locator)`, `moveTo(point)` and `lift()`. */
+/** `pointer` has `startTouch(locator)`, `moveTouch(point)` and `endTouch()`. */
 async function dragTeachUp(page, pointer) {
   const start = await getCenter(getPresetRow(page, "Teach"));
-  await pointer.putDown(getPresetRow(page, "Teach"));
+  await pointer.startTouch(getPresetRow(page, "Teach"));
   await page.clock.runFor(600);
   for (let step = 1; step <= DRAG_STEP_COUNT; step++) {
-    await pointer.moveTo({ x: start.x, y: start.y - step * 8 });
+    await pointer.moveTouch({ x: start.x, y: start.y - step * 8 });
     await page.clock.runFor(32);
   }
-  await pointer.lift();
+  await pointer.endTouch();
   await page.clock.runFor(600);
 }
 
@@ -49,9 +49,9 @@ test("a touch drag reorders the favorites across a reload (acceptance check 12)"
   const touchscreen = await createTouchscreen(page);
 
   await dragTeachUp(page, {
-    putDown: (locator) => touchscreen.putDown(0, locator),
-    moveTo: (point) => touchscreen.moveTo(0, point),
-    lift: () => touchscreen.lift(0),
+    startTouch: (locator) => touchscreen.startTouch(0, locator),
+    moveTouch: (point) => touchscreen.moveTouch(0, point),
+    endTouch: () => touchscreen.endTouch(0),
   });
   expect(await isAbove(page, "Teach", "Korea 40s")).toBe(true);
   await page.reload();
@@ -70,9 +70,9 @@ test.describe("with a mouse", () => {
     await starKoreaAndTeach(page);
 
     await dragTeachUp(page, {
-      putDown: (locator) => locator.hover().then(() => page.mouse.down()),
-      moveTo: ({ x, y }) => page.mouse.move(x, y),
-      lift: () => page.mouse.up(),
+      startTouch: (locator) => locator.hover().then(() => page.mouse.down()),
+      moveTouch: ({ x, y }) => page.mouse.move(x, y),
+      endTouch: () => page.mouse.up(),
     });
 
     await expect(page.getByText("Game setup")).toBeHidden();

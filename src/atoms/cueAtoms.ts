@@ -4,7 +4,7 @@ import type { Cue } from "../core/cues/cue";
 import {
   type AudioStatus,
   type CueContext,
-  getCueFallback,
+  getCueProblem,
   getSpeechLanguage,
   playCue,
 } from "../core/cues/cueChannels";
@@ -32,9 +32,9 @@ export const cueContextAtom = atom((get): CueContext => ({
   audioStatus: { muteState: get(muteStateAtom), voice: get(voiceAtom) },
 }));
 
-export const cueFallbackAtom = atom((get) => {
+export const cueProblemAtom = atom((get) => {
   const { settings, audioStatus } = get(cueContextAtom);
-  return getCueFallback(settings, audioStatus);
+  return getCueProblem(settings, audioStatus);
 });
 
 export const refreshMuteStateAtom = atom(null, async (get, set) => {

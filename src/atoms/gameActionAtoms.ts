@@ -56,7 +56,7 @@ const applyTransitionAtom = atom(null, (get, set, transition: Transition) => {
   const next = markAnnounced(transitioned, cue);
   set(activeGameAtom, next);
 
-  if (isTurnStarted(previous, next)) {
+  if (isTurnSwitched(previous, next)) {
     playTurnClick(cueContext);
   }
   if (isTurnStopped(previous, next)) {
@@ -144,10 +144,12 @@ export const loadGameAtom = atom(null, async (_get, set) => {
   }
 });
 
-function isTurnStarted(previous: ActiveGame, next: ActiveGame): boolean {
+function isTurnSwitched(
+  { game: previous }: ActiveGame,
+  { game: next }: ActiveGame,
+): boolean {
   return (
-    next.game.state === "running" &&
-    next.lastSwitchTimestampMs !== previous.lastSwitchTimestampMs
+    next.state === "running" && next.currentColor !== previous.currentColor
   );
 }
 

@@ -1,10 +1,12 @@
 import { atom } from "jotai";
 
+import type { Preset } from "../models/Preset";
+
 export type DataLoss = "snapshotDropped" | "presetsDropped";
 
 export interface PresetChange {
   type: "added" | "updated" | "deleted";
-  name: string;
+  preset: Preset;
 }
 
 /** Shown on Home until dismissed. */

@@ -31,9 +31,7 @@ export const loadPresetsAtom = atom(null, async (get, set) => {
   const { presets, hasDroppedPresets } = decodePresets(result);
   // Presets that were created while the key could not be read join the stored ones.
   const unsavedPresets = get(presetsAtom).filter(({ builtIn }) => !builtIn);
-  const mergedPresets = compactFavoriteOrder(
-    unsavedPresets.reduce(addUnsavedPreset, presets),
-  );
+  const mergedPresets = unsavedPresets.reduce(addUnsavedPreset, presets);
   if (hasDroppedPresets) {
     set(reportDataLossAtom, "presetsDropped");
   }
@@ -56,24 +54,22 @@ export const createPresetAtom = atom(
       createdAt: Date.now(),
     };
     set(storePresetsAtom, upsertPreset(get(presetsAtom), preset));
-    set(lastPresetChangeAtom, { type: "added", name: preset.name });
+    set(lastPresetChangeAtom, { type: "added", preset });
   },
 );
 
 export const updatePresetAtom = atom(
   null,
   (get, set, preset: Preset, content: PresetContent) => {
-    set(
-      storePresetsAtom,
-      upsertPreset(get(presetsAtom), { ...preset, ...content }),
-    );
-    set(lastPresetChangeAtom, { type: "updated", name: content.name });
+    const updatedPreset = { ...preset, ...content };
+    set(storePresetsAtom, upsertPreset(get(presetsAtom), updatedPreset));
+    set(lastPresetChangeAtom, { type: "updated", preset: updatedPreset });
   },
 );
 
 export const deletePresetAtom = atom(null, (get, set, preset: Preset) => {
   set(storePresetsAtom, removePreset(get(presetsAtom), preset.id));
-  set(lastPresetChangeAtom, { type: "deleted", name: preset.name });
+  set(lastPresetChangeAtom, { type: "deleted", preset });
 });
 
 export const toggleFavoriteAtom = atom(null, (get, set, presetId: string) => {
@@ -89,8 +85,6 @@ export const moveFavoriteAtom = atom(
 
 function addUnsavedPreset(presets: Preset[], preset: Preset): Preset[] {
   const otherPresets = presets.filter(({ id }) => id !== preset.id);
-  return upsertPreset(presets, {
-    ...preset,
-    name: createUnusedName(preset.name, "", otherPresets),
-  });
+  const name = createUnusedName(preset.name, "", otherPresets);
+  return compactFavoriteOrder(upsertPreset(presets, { ...preset, name }));
 }

@@ -2,18 +2,24 @@ import { useSetAtom } from "jotai";
 import { type ReactNode, type Ref, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import {
-  AccessibilityInfo,
+  Keyboard,
   KeyboardAvoidingView,
+  Platform,
   ScrollView,
   StyleSheet,
+  useWindowDimensions,
   View,
 } from "react-native";
 import { Modal, Text } from "react-native-paper";
 
 import { openDialogCountAtom } from "../atoms/dialogAtoms";
+import { useAccessibilityFocus } from "../hooks/useAccessibilityFocus";
+import { useTouchGuard } from "../hooks/useTouchGuard";
 import { useAppTheme } from "../theme/appTheme";
 import { getContrastOutline } from "../theme/surfaces";
 import { radius, spacing } from "../theme/tokens";
+
+const MAX_WIDTH = 420;
 
 interface AppDialogProps {
   title: string;
@@ -40,28 +46,48 @@ export function AppDialog({
   const { t } = useTranslation();
   const theme = useAppTheme();
   const setOpenDialogCount = useSetAtom(openDialogCountAtom);
+  const hasGuardElapsed = useTouchGuard();
+  const titleRef = useAccessibilityFocus();
+  // On iOS, Paper splits `width` and `maxWidth` across two painted views, so only one is set.
+  const width = Math.min(
+    MAX_WIDTH,
+    useWindowDimensions().width - 2 * spacing.lg,
+  );
   // Paper fades in only when `visible` changes after the mount.
   const [isVisible, setIsVisible] = useState(false);
 
   useEffect(() => {
+    Keyboard.dismiss();
     setIsVisible(true);
     setOpenDialogCount((count) => count + 1);
     return () => setOpenDialogCount((count) => count - 1);
   }, [setOpenDialogCount]);
 
+  function handleDismiss() {
+    // The second tap of a double tap lands on the backdrop.
+    if (hasGuardElapsed()) {
+      onDismiss();
+    }
+  }
+
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+    // On iOS the ScrollView adjusts its own insets, which also reveals the focused input.
+    <KeyboardAvoidingView
+      behavior="padding"
+      enabled={Platform.OS === "android"}
+      style={styles.fill}
+    >
       <View style={styles.fill}>
         <Modal
           visible={isVisible}
-          onDismiss={onDismiss}
+          onDismiss={handleDismiss}
           dismissable={!hasInput}
           dismissableBackButton
           overlayAccessibilityLabel={t("common.close")}
           style={styles.overlay}
           contentContainerStyle={[
             styles.dialog,
-            { backgroundColor: theme.colors.surface },
+            { width, backgroundColor: theme.colors.surface },
             getContrastOutline(theme),
           ]}
         >
@@ -70,10 +96,11 @@ export function AppDialog({
             role="dialog"
             style={styles.scrollView}
             aria-label={title}
+            automaticallyAdjustKeyboardInsets
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}
           >
-            <View ref={moveAccessibilityFocus} accessible role="heading">
+            <View ref={titleRef} accessible role="heading">
               <Text variant="headlineSmall">{title}</Text>
             </View>
             {children}
@@ -85,18 +112,10 @@ export function AppDialog({
   );
 }
 
-function moveAccessibilityFocus(view: View | null) {
-  if (view) {
-    AccessibilityInfo.sendAccessibilityEvent(view, "focus");
-  }
-}
-
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   overlay: { alignItems: "center", padding: spacing.lg },
   dialog: {
-    width: "100%",
-    maxWidth: 420,
     maxHeight: "100%",
     borderRadius: radius.panel,
   },

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
 
-import { useColumnCount } from "../hooks/useColumnCount";
+import { useIsStacked } from "../hooks/useIsStacked";
 import { useAppTheme } from "../theme/appTheme";
 import { spacing } from "../theme/tokens";
 import { AppIcon, type IconName } from "./AppIcon";
@@ -15,10 +15,10 @@ export interface ListRowProps {
   trailing?: ReactNode;
 }
 
-/** The content of a settings row. The icon gives way to large text. */
+/** The content of a settings row. The icon is omitted under large text. */
 export function ListRow({ label, description, icon, trailing }: ListRowProps) {
   const { colors } = useAppTheme();
-  const hasRoomForIcon = useColumnCount(2, 110) === 2;
+  const hasRoomForIcon = !useIsStacked();
 
   return (
     <View style={styles.row}>

@@ -57,6 +57,7 @@ export function OptionGrid<Value extends string | number>({
             borderless
             role="radio"
             aria-label={option.label}
+            accessibilityHint={label}
             aria-checked={isSelected}
             disabled={isDisabled}
             onPress={() => onChange(option.value)}

@@ -3,7 +3,7 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 import { Text } from "react-native-paper";
 
 import { formatClockTime } from "../core/time/clockTime";
-import { useColumnCount } from "../hooks/useColumnCount";
+import { useIsStacked } from "../hooks/useIsStacked";
 import { useLayoutSize } from "../hooks/useLayoutSize";
 import type { Color } from "../models/Color";
 import { spacing } from "../theme/tokens";
@@ -32,7 +32,7 @@ export function PlayerColumns({
   columnStyle,
 }: PlayerColumnsProps) {
   const { t } = useTranslation();
-  const isStacked = useColumnCount(2, 130) === 1;
+  const isStacked = useIsStacked();
   const { width, onLayout } = useLayoutSize();
   const fontSize = Math.min(
     ...columns.map(({ remainingMs }) =>

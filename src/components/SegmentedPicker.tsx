@@ -1,3 +1,4 @@
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { SegmentedButtons } from "react-native-paper";
 
@@ -16,6 +17,7 @@ export function SegmentedPicker<Value extends string | number>(
   props: PickerProps<Value>,
 ) {
   const { label, options, value, onChange, isDisabled = false } = props;
+  const { t } = useTranslation();
   const { colors } = useAppTheme();
   const columnCount = useColumnCount(options.length, MIN_OPTION_WIDTH);
   if (columnCount < options.length) {
@@ -31,7 +33,8 @@ export function SegmentedPicker<Value extends string | number>(
     return {
       value: String(option.value),
       label: option.label,
-      accessibilityLabel: option.label,
+      // VoiceOver does not read the group's label, and Paper's segments take no hint.
+      accessibilityLabel: option.label + t("common.listSeparator") + label,
       disabled: isDisabled,
       icon: isSelected || option.stone ? () => marks : undefined,
       labelStyle: [styles.label, { color }],

@@ -9,7 +9,7 @@ const SHADES = {
     highlight: "#676B70",
     body: "#1D1E21",
     edge: "#050506",
-    outline: "#FFFFFF59",
+    outline: "#FFFFFF73",
   },
   white: {
     highlight: "#FFFFFF",

@@ -5,7 +5,10 @@ import { AccessibilityInfo } from "react-native";
 export function useAnnouncement(text: string | null): void {
   useEffect(() => {
     if (text !== null) {
-      AccessibilityInfo.announceForAccessibility(text);
+      // Without the queue, VoiceOver speaks only the last of several errors.
+      AccessibilityInfo.announceForAccessibilityWithOptions(text, {
+        queue: true,
+      });
     }
   }, [text]);
 }

@@ -12,7 +12,8 @@ export const MAX_NAME_LENGTH = 40;
 export const presetNameSchema = v.pipe(
   v.string(),
   v.trim(),
-  v.nonEmpty(),
+  // At least one character other than a space or a zero-width mark.
+  v.regex(/[^\s\u200B-\u200F\u2060]/),
   v.check((name) => [...name].length <= MAX_NAME_LENGTH),
 );
 

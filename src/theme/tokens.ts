@@ -4,8 +4,8 @@ export const spacing = {
   sm: 8,
   md: 12,
   lg: 16,
-  xl: 24,
-  xxl: 32,
+
+  xl: 32,
 } as const;
 
 export const radius = { control: 12, card: 16, panel: 28, pill: 999 } as const;

@@ -6,12 +6,11 @@ import {
 } from "react-native-gesture-handler/jest-utils";
 
 import { buildPreset, buildSnapshot } from "../builders";
+import { TOUCH_GUARD_MS } from "../constants";
 import { openPreset, pressButton, toggleSwitch } from "./controls";
 import { advanceTime, flushPromises, launchApp } from "./launchApp";
 
 const TOUCH_EVENT_TYPES = { down: 1, up: 3 };
-
-export const TOUCH_GUARD_MS = 300;
 
 export function getHalf(color) {
   return screen.getByTestId(`clock-half-${color}`);
@@ -22,19 +21,19 @@ export function getTime(color) {
 }
 
 /** Sends the event that Gesture Handler's native view sends for one finger. */
-export function sendTouch(color, type) {
+export function sendTouch(color, type, { absoluteY = 0 } = {}) {
   const detector = screen.root.findAll(
     (node) =>
       node.props.handlerTags &&
       within(node).queryByTestId(`clock-half-${color}`),
   )[0];
-  const touch = { id: 0, x: 0, y: 0, absoluteX: 0, absoluteY: 0 };
+  const touch = { id: 0, x: 0, y: 0, absoluteX: 0, absoluteY };
   fireEvent(detector, "gestureHandlerTouchEvent", {
     nativeEvent: {
       handlerTag: detector.props.handlerTags[0],
       state: State.BEGAN,
       eventType: TOUCH_EVENT_TYPES[type],
-      numberOfTouches: 1,
+      numberOfTouches: type === "down" ? 1 : 0,
       allTouches: [touch],
       changedTouches: [touch],
     },

@@ -1,26 +1,27 @@
 import { fireEvent, screen, within } from "@testing-library/react-native";
 
-import { flushPromises } from "./launchApp";
+import { TOUCH_GUARD_MS } from "../constants";
+import { advanceTime, flushPromises } from "./launchApp";
 
 export function getButton(name) {
   return screen.getByRole("button", { name });
 }
 
-async function press(element) {
+async function pressElement(element) {
   fireEvent.press(element);
   await flushPromises();
 }
 
 export function pressButton(name) {
-  return press(getButton(name));
+  return pressElement(getButton(name));
 }
 
 export function toggleSwitch(name) {
-  return press(screen.getByRole("switch", { name }));
+  return pressElement(screen.getByRole("switch", { name }));
 }
 
 export function chooseOption(groupName, name) {
-  return press(within(screen.getByLabelText(groupName)).getByLabelText(name));
+  return pressElement(within(screen.getByLabelText(groupName)).getByText(name));
 }
 
 export function typeText(label, text) {
@@ -34,7 +35,7 @@ export function getPresetRow(name) {
 }
 
 export function openPreset(name) {
-  return press(getPresetRow(name));
+  return pressElement(getPresetRow(name));
 }
 
 /** The section titles and preset names of Home, from top to bottom. */
@@ -49,8 +50,9 @@ export function getHomeRows() {
     .map((element) => within(element).getAllByText(/./)[0].props.children);
 }
 
-export function dismissDialog() {
-  return press(
+export async function dismissDialog() {
+  await advanceTime(TOUCH_GUARD_MS);
+  return pressElement(
     screen.getByTestId("modal-backdrop", { includeHiddenElements: true }),
   );
 }

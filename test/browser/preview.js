@@ -1,6 +1,5 @@
 import { buildPreset, buildStoredValues } from "../builders";
-
-const TOUCH_GUARD_MS = 300;
+import { TOUCH_GUARD_MS } from "../constants";
 
 /** Opens the preview. `stored` is written once, so that a reload finds what the app left. */
 export async function openPreview(
@@ -59,15 +58,15 @@ export async function createTouchscreen(page) {
   }
 
   return {
-    async putDown(id, locator) {
+    async startTouch(id, locator) {
       fingers.set(id, { id, ...(await getCenter(locator)) });
       await dispatch("touchStart", [...fingers.values()]);
     },
-    async moveTo(id, point) {
+    async moveTouch(id, point) {
       fingers.set(id, { id, ...point });
       await dispatch("touchMove", [...fingers.values()]);
     },
-    async lift(id) {
+    async endTouch(id) {
       const finger = fingers.get(id);
       fingers.delete(id);
       await dispatch("touchEnd", [finger]);
@@ -78,9 +77,9 @@ export async function createTouchscreen(page) {
 /** Needs `page.clock` installed. */
 export async function longPress(page, name, durationMs) {
   const touchscreen = await createTouchscreen(page);
-  await touchscreen.putDown(0, getButton(page, name));
+  await touchscreen.startTouch(0, getButton(page, name));
   await page.clock.runFor(durationMs);
-  await touchscreen.lift(0);
+  await touchscreen.endTouch(0);
 }
 
 /** From here on, time passes only through `page.clock`. */

@@ -7,6 +7,7 @@ import {
   buildPreset,
   buildSnapshot,
 } from "../builders";
+import { TOUCH_GUARD_MS } from "../constants";
 import {
   createTouchscreen,
   getButton,
@@ -96,31 +97,36 @@ const LAST_PERIOD = {
   }),
 };
 
-const tap = (key) => (page, t) => getButton(page, t(key)).tap();
+const tapButton = (key) => (page, t) => getButton(page, t(key)).tap();
 const tapPanel = (key) => (page, t) => tapGuarded(page, t(key));
 const openRow = (index) => (page) =>
   page.getByTestId("preset-row").nth(index).tap();
 const runFor = (durationMs) => (page) => page.clock.runFor(durationMs);
 const tapHalf = (color) => (page) => getHalf(page, color).tap();
-const choose = (key) => (page, t) =>
+const chooseOption = (key) => (page, t) =>
   page.getByRole("radio", { name: t(key), exact: true }).tap();
-const toggle = (key) => (page, t) =>
-  page.getByRole("switch", { name: t(key) }).tap();
-const fill = (index, text) => (page) =>
+const toggleSwitch = (key) => (page, t) =>
+  page.getByRole("switch", { name: t(key), exact: true }).tap();
+const fillInput = (index, text) => (page) =>
   page.getByRole("textbox").nth(index).fill(text);
-const dismissPrompt = (page) =>
-  page.getByTestId("modal-backdrop").tap({ position: { x: 4, y: 4 } });
-const reveal = (key) => (page, t) =>
+const dismissPrompt = async (page) => {
+  await page.clock.runFor(TOUCH_GUARD_MS);
+  await page.getByTestId("modal-backdrop").tap({ position: { x: 4, y: 4 } });
+};
+const scrollToButton = (key) => (page, t) =>
   getButton(page, t(key)).scrollIntoViewIfNeeded();
 
-const hold = (getLocator, durationMs) => async (page, t) => {
-  await (await createTouchscreen(page)).putDown(0, getLocator(page, t));
+const startLongPress = (getLocator, durationMs) => async (page, t) => {
+  await (await createTouchscreen(page)).startTouch(0, getLocator(page, t));
   await page.clock.runFor(durationMs);
 };
-const holdResign = hold((page, t) => getButton(page, t("clock.resign")), 700);
-const liftTeach = hold((page) => getPresetRow(page, "Teach"), 600);
+const startResignLongPress = startLongPress(
+  (page, t) => getButton(page, t("clock.resign")),
+  700,
+);
+const startDrag = startLongPress((page) => getPresetRow(page, "Teach"), 600);
 
-const PAUSED = [tap("savedGame.resume")];
+const PAUSED = [tapButton("savedGame.resume")];
 const RUNNING = [...PAUSED, tapPanel("clock.resume")];
 const RESIGNING = [
   ...PAUSED,
@@ -128,9 +134,9 @@ const RESIGNING = [
 ];
 const ADJUSTING = [...PAUSED, tapPanel("referee.adjust")];
 const ENDING = [...PAUSED, tapPanel("referee.endGame")];
-const EDITING = [openRow(0), tap("setup.edit")];
-const NEW_PRESET = [tap("home.newCustom")];
-const ABOUT = [tap("settings.title"), tap("about.title")];
+const EDITING = [openRow(0), tapButton("setup.edit")];
+const NEW_PRESET = [tapButton("home.newCustom")];
+const ABOUT = [tapButton("settings.title"), tapButton("about.title")];
 
 function breakStorageReads() {
   Storage.prototype.getItem = () => {
@@ -157,63 +163,67 @@ export const SCENES = {
   "home-first-launch": {},
   "home-in-use": { stored: { ...IN_USE, ...SAVED }, steps: [dismissPrompt] },
   "home-longest": { stored: { presets: [LONGEST] } },
-  "home-dragging": { stored: IN_USE, steps: [liftTeach] },
+  "home-dragging": { stored: IN_USE, steps: [startDrag] },
   "home-snackbar": {
-    steps: [...NEW_PRESET, fill(0, "Teach"), tap("editor.save")],
+    steps: [...NEW_PRESET, fillInput(0, "Teach"), tapButton("editor.save")],
   },
   "home-data-loss": { rawValues: { snapshot: "{", presets: "{" } },
   "home-read-failed": { initScript: breakStorageReads },
   "home-write-failed": {
     initScript: breakStorageWrites,
-    steps: [...NEW_PRESET, fill(0, "Teach"), tap("editor.save")],
+    steps: [...NEW_PRESET, fillInput(0, "Teach"), tapButton("editor.save")],
   },
   "resume-prompt": { stored: SAVED },
   "discard-game": {
     stored: SAVED,
-    steps: [dismissPrompt, tap("savedGame.discard")],
+    steps: [dismissPrompt, tapButton("savedGame.discard")],
   },
   setup: { stored: IN_USE, steps: [openRow(0)] },
   "setup-longest": { stored: { presets: [LONGEST] }, steps: [openRow(0)] },
   "setup-no-voice": { initScript: removeVoices, steps: [openRow(1)] },
   "setup-replace-game": {
     stored: SAVED,
-    steps: [dismissPrompt, openRow(0), tap("setup.start")],
+    steps: [dismissPrompt, openRow(0), tapButton("setup.start")],
   },
   "editor-japanese": { steps: NEW_PRESET },
-  "editor-canadian": { steps: [...NEW_PRESET, choose("system.canadian")] },
+  "editor-canadian": {
+    steps: [...NEW_PRESET, chooseOption("system.canadian")],
+  },
   "editor-fischer": {
     steps: [
       ...NEW_PRESET,
-      choose("system.fischer"),
-      toggle("editor.hasMaximum"),
+      chooseOption("system.fischer"),
+      toggleSwitch("editor.hasMaximum"),
     ],
   },
-  "editor-absolute": { steps: [...NEW_PRESET, choose("system.absolute")] },
+  "editor-absolute": {
+    steps: [...NEW_PRESET, chooseOption("system.absolute")],
+  },
   "editor-asymmetric": { stored: IN_USE, steps: EDITING },
   "editor-longest": { stored: { presets: [LONGEST] }, steps: EDITING },
   "editor-errors": {
     steps: [
       ...NEW_PRESET,
-      fill(2, "1.5"),
-      fill(5, "2"),
-      fill(6, "31"),
-      tap("editor.save"),
+      fillInput(2, "1.5"),
+      fillInput(5, "2"),
+      fillInput(6, "31"),
+      tapButton("editor.save"),
     ],
   },
   "editor-read-only": { steps: EDITING },
   "editor-delete": {
     stored: IN_USE,
-    steps: [...EDITING, tap("editor.deletePreset")],
+    steps: [...EDITING, tapButton("editor.deletePreset")],
   },
   "editor-unsaved": {
-    steps: [...NEW_PRESET, fill(0, "Teach"), tap("common.close")],
+    steps: [...NEW_PRESET, fillInput(0, "Teach"), tapButton("common.close")],
   },
-  "clock-ready": { steps: [openRow(0), tap("setup.start")] },
+  "clock-ready": { steps: [openRow(0), tapButton("setup.start")] },
   "clock-running": { stored: SAVED, steps: RUNNING },
   "clock-fischer": {
     steps: [
       openRow(3),
-      tap("setup.start"),
+      tapButton("setup.start"),
       tapHalf("black"),
       runFor(4000),
       tapHalf("black"),
@@ -221,7 +231,7 @@ export const SCENES = {
   },
   "clock-warning": {
     stored: LOW_ON_TIME,
-    steps: [...RUNNING, holdResign],
+    steps: [...RUNNING, startResignLongPress],
   },
   "clock-last-period": { stored: LAST_PERIOD, steps: RUNNING },
   "clock-longest-main": { stored: LONGEST_MAIN_TIME, steps: PAUSED },
@@ -234,14 +244,14 @@ export const SCENES = {
     steps: [
       ...RUNNING,
       tapHalf("black"),
-      tap("clock.pause"),
+      tapPanel("clock.pause"),
       tapPanel("referee.undo"),
     ],
   },
   "clock-adjust": { stored: SAVED, steps: ADJUSTING },
   "clock-adjust-error": {
     stored: SAVED,
-    steps: [...ADJUSTING, fill(1, "45"), tap("referee.apply")],
+    steps: [...ADJUSTING, fillInput(1, "45"), tapButton("referee.apply")],
   },
   "clock-end": { stored: SAVED, steps: ENDING },
   "result-time": { stored: LOW_ON_TIME, steps: [...RUNNING, runFor(9100)] },
@@ -255,19 +265,28 @@ export const SCENES = {
   },
   "result-counted": {
     stored: SAVED,
-    steps: [...ENDING, tap("referee.endGame")],
+    steps: [...ENDING, tapButton("referee.endGame")],
   },
-  settings: { steps: [tap("settings.title")] },
-  "settings-end": { steps: [tap("settings.title"), reveal("about.title")] },
+  settings: { steps: [tapButton("settings.title")] },
+  "settings-no-cue": {
+    steps: [
+      tapButton("settings.title"),
+      toggleSwitch("settings.cueHaptic"),
+      toggleSwitch("settings.cueVoice"),
+    ],
+  },
+  "settings-end": {
+    steps: [tapButton("settings.title"), scrollToButton("about.title")],
+  },
   "settings-locked": {
     stored: LOCKED,
-    steps: [dismissPrompt, tap("settings.title")],
+    steps: [dismissPrompt, tapButton("settings.title")],
   },
   about: { steps: ABOUT },
   licenses: {
     steps: [
       ...ABOUT,
-      tap("about.licenses"),
+      tapButton("about.licenses"),
       (page) => page.getByRole("button", { expanded: false }).first().tap(),
     ],
   },

@@ -206,7 +206,7 @@ describe("completeMove", () => {
       { remainingMs: 60_000 },
     ],
     [
-      "the cap does not top a clock up",
+      "a clock below the cap gains only the increment",
       buildFischer(60_000, 10_000, 60_000),
       [15_000],
       { remainingMs: 55_000 },

@@ -171,7 +171,7 @@ describe("adjustClocks", () => {
     ).toBe(paused);
   });
 
-  test("ends the chance to undo", () => {
+  test("clears undoState", () => {
     const paused = pauseAt(2000, BYOYOMI, [1000]);
 
     expect(

@@ -107,7 +107,7 @@ describe("pauseGame", () => {
     expect(pauseGame(paused, getEventTime(2000))).toBe(paused);
   });
 
-  test("cannot rescue an expired clock", () => {
+  test("on an expired clock loses on time", () => {
     expect(
       pauseGame(playGame(TEN_SECONDS), getEventTime(10_000)).game,
     ).toMatchObject(WHITE_WINS_ON_TIME);
@@ -132,7 +132,7 @@ describe("resetGame", () => {
     );
   });
 
-  test("cannot rescue an expired clock", () => {
+  test("on an expired clock loses on time", () => {
     expect(
       resetGame(playGame(TEN_SECONDS), getEventTime(10_000)).game,
     ).toMatchObject(WHITE_WINS_ON_TIME);

@@ -1,5 +1,5 @@
 import {
-  getCueFallback,
+  getCueProblem,
   playCue,
   playTurnClick,
 } from "../../../src/core/cues/cueChannels";
@@ -170,31 +170,35 @@ describe("the turn click", () => {
   });
 });
 
-describe("getCueFallback", () => {
+describe("getCueProblem", () => {
   test.each([
-    ["all is well", {}, null],
-    ["the voice is missing", { voice: NO_VOICE }, "beep"],
+    ["the voice is available", {}, null],
+    ["every channel is off", { settings: { voiceLang: "off" } }, "noChannel"],
+    ["the voice is missing", { voice: NO_VOICE }, "noVoice"],
     ["the voice is still being selected", { voice: null }, null],
     [
       "a missing voice is not used",
-      { voice: NO_VOICE, settings: { cueVoice: false } },
+      { voice: NO_VOICE, settings: { cueVoice: false, cueHaptic: true } },
       null,
     ],
     [
       "the ringer is silent",
       { muteState: "mutedByRinger", voice: NO_VOICE },
-      "vibration",
+      "muted",
     ],
-    ["the volume is 0", { muteState: "mutedBySystem" }, "vibration"],
+    ["the volume is 0", { muteState: "mutedBySystem" }, "muted"],
     ["the mute state is unknown", { muteState: "unknown" }, null],
     [
       "a muted phone has no sound to play",
-      { muteState: "mutedBySystem", settings: { cueVoice: false } },
+      {
+        muteState: "mutedBySystem",
+        settings: { cueVoice: false, cueHaptic: true },
+      },
       null,
     ],
   ])("when %s", (_title, options, expected) => {
     const { settings, audioStatus } = createContext(options);
 
-    expect(getCueFallback(settings, audioStatus)).toBe(expected);
+    expect(getCueProblem(settings, audioStatus)).toBe(expected);
   });
 });

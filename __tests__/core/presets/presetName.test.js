@@ -27,6 +27,7 @@ describe("validateName", () => {
   test.each([
     ["an empty name", "", "nameRequired"],
     ["only spaces", " \u3000 ", "nameRequired"],
+    ["only a zero-width space", "\u200B", "nameRequired"],
     ["41 characters", "a".repeat(41), "nameTooLong"],
     ["41 emoji", "🀄".repeat(41), "nameTooLong"],
     ["another case", "tEACH", "nameTaken"],

@@ -18,7 +18,7 @@ export interface CueContext {
   audioStatus: AudioStatus;
 }
 
-export type CueFallback = "beep" | "vibration";
+export type CueProblem = "noChannel" | "muted" | "noVoice";
 
 /** Null when speech is switched off. */
 export function getSpeechLanguage({
@@ -78,19 +78,19 @@ export function playTurnClick({
   }
 }
 
-/** The channel that is known to replace the one chosen in `settings`, if any. */
-export function getCueFallback(
+/** The known reason, if any, why a cue will not be heard as `settings` suggests. */
+export function getCueProblem(
   settings: Settings,
   { muteState, voice }: AudioStatus,
-): CueFallback | null {
-  if (
-    usesSound(settings) &&
-    (muteState === "mutedByRinger" || muteState === "mutedBySystem")
-  ) {
-    return "vibration";
+): CueProblem | null {
+  if (!usesSound(settings)) {
+    return settings.cueHaptic ? null : "noChannel";
+  }
+  if (muteState === "mutedByRinger" || muteState === "mutedBySystem") {
+    return "muted";
   }
   return voice?.language === getSpeechLanguage(settings) && !voice.isAvailable
-    ? "beep"
+    ? "noVoice"
     : null;
 }
 

@@ -37,7 +37,7 @@ export interface HapticService {
  *   requested, so that a wrong reading cannot remove a warning.
  * - `mutedByRinger`: Android's ringer is silent. The media stream ignores the ringer, so the app
  *   must skip audio.
- * - `unknown`: no reading is available. Treated like `mutedBySystem`.
+ * - `unknown`: no reading is available. Audio is requested, and cues also vibrate.
  */
 export type MuteState =
   "audible" | "mutedBySystem" | "mutedByRinger" | "unknown";

@@ -1,11 +1,10 @@
 import type { Color } from "../../models/Color";
-import { MINUTE_MS, SECOND_MS } from "../../models/Duration";
 import type { BoardSize, Preset, PresetContent } from "../../models/Preset";
-import { type TimeControl, UNUSED_FIELDS } from "../../models/TimeControl";
 import { isShallowEqual } from "../isShallowEqual";
 import { type NameError, validateName } from "./presetName";
 import {
   createTimeControlDraft,
+  DEFAULT_TIME_CONTROL,
   type ParsedTimeControl,
   parseTimeControlDraft,
   type TimeControlDraft,
@@ -16,7 +15,7 @@ export interface PresetDraft {
   boardSize: BoardSize;
   isSameForBoth: boolean;
   black: TimeControlDraft;
-  /** Null until the colors are first separated. */
+  /** Null while White has no values of its own. */
   white: TimeControlDraft | null;
 }
 
@@ -25,14 +24,6 @@ export interface ParsedPreset extends Record<Color, ParsedTimeControl> {
   content: PresetContent | null;
   nameError: NameError | null;
 }
-
-const DEFAULT_TIME_CONTROL: TimeControl = {
-  ...UNUSED_FIELDS,
-  system: "japanese",
-  mainMs: 10 * MINUTE_MS,
-  periodMs: 30 * SECOND_MS,
-  periods: 3,
-};
 
 export const NEW_PRESET_CONTENT: PresetContent = {
   name: "",
@@ -62,7 +53,12 @@ export function setSameForBoth(
   draft: PresetDraft,
   isSameForBoth: boolean,
 ): PresetDraft {
-  return { ...draft, isSameForBoth, white: draft.white ?? draft.black };
+  const isUneditedCopy = draft.white === draft.black;
+  return {
+    ...draft,
+    isSameForBoth,
+    white: isUneditedCopy ? null : (draft.white ?? draft.black),
+  };
 }
 
 export function getTimeControlDraft(

@@ -22,9 +22,7 @@ export function validateName(
 ): NameError | null {
   const result = v.safeParse(presetNameSchema, name);
   if (!result.success) {
-    return result.issues[0].type === "non_empty"
-      ? "nameRequired"
-      : "nameTooLong";
+    return result.issues[0].type === "regex" ? "nameRequired" : "nameTooLong";
   }
   return isNameTaken(result.output, otherPresets) ? "nameTaken" : null;
 }

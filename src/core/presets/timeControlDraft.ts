@@ -27,7 +27,8 @@ export interface TimeControlDraft {
   stonesPerPeriod: string;
   increment: DurationInput;
   hasMaximum: boolean;
-  maximum: DurationInput;
+  /** Null until it is typed. Until then it follows the main time. */
+  maximum: DurationInput | null;
 }
 
 /** In the order of the form. */
@@ -48,6 +49,14 @@ export interface ParsedTimeControl {
   errors: { field: TimeControlField; error: InputError }[];
 }
 
+export const DEFAULT_TIME_CONTROL: TimeControl = {
+  ...UNUSED_FIELDS,
+  system: "japanese",
+  mainMs: 10 * MINUTE_MS,
+  periodMs: 30 * SECOND_MS,
+  periods: 3,
+};
+
 /** The fields of the other systems start at common values. */
 export function createTimeControlDraft(
   timeControl: TimeControl,
@@ -57,9 +66,13 @@ export function createTimeControlDraft(
     system,
     mainTime: toDurationInput(mainMs),
     japanesePeriod: toDurationInput(
-      system === "japanese" ? periodMs : 30 * SECOND_MS,
+      system === "japanese" ? periodMs : DEFAULT_TIME_CONTROL.periodMs,
     ),
-    periods: String(system === "japanese" ? timeControl.periods : 3),
+    periods: String(
+      system === "japanese"
+        ? timeControl.periods
+        : DEFAULT_TIME_CONTROL.periods,
+    ),
     canadianPeriod: toDurationInput(
       system === "canadian" ? periodMs : 5 * MINUTE_MS,
     ),
@@ -70,7 +83,7 @@ export function createTimeControlDraft(
       system === "fischer" ? incrementMs : 10 * SECOND_MS,
     ),
     hasMaximum: maxMs !== null,
-    maximum: toDurationInput(maxMs ?? mainMs),
+    maximum: maxMs === null ? null : toDurationInput(maxMs),
   };
 }
 
@@ -111,7 +124,9 @@ function parseSystemFields(
     case "fischer":
       return {
         incrementMs: parseDuration(draft.increment),
-        maxMs: draft.hasMaximum ? parseDuration(draft.maximum) : null,
+        maxMs: draft.hasMaximum
+          ? parseDuration(draft.maximum ?? draft.mainTime)
+          : null,
       };
     case "absolute":
       return {};

@@ -1,4 +1,4 @@
-import type { ViewProps } from "react-native";
+import { Platform, type ViewProps } from "react-native";
 
 /**
  * Makes a gesture-driven view a button for screen readers. A double tap arrives as the
@@ -12,7 +12,8 @@ export function getActivationProps(
     accessible: true,
     role: "button",
     "aria-label": label,
-    accessibilityActions: [{ name: "activate" }],
+    // VoiceOver would list the action by its raw name.
+    accessibilityActions: Platform.select({ android: [{ name: "activate" }] }),
     onAccessibilityAction: onActivate,
     onAccessibilityTap: onActivate,
     // Keeps the view in the native tree, where the gesture is attached.

@@ -98,7 +98,7 @@ describe("speakText", () => {
 });
 
 describe("stopSpeech", () => {
-  it("leaves silence when called in the same task as speakText", async () => {
+  it("stops speech when called in the same task as speakText", async () => {
     const { services, doubles } = setUpNativeServices();
 
     services.speech.speakText("ten");

@@ -5,7 +5,7 @@ import type { AppStateService } from "../types";
 
 /**
  * Makes iOS audio obey the silent switch and mix with the user's music. Call before loading sounds.
- * Android is left alone: there `setCategory` changes the stream and stops the user's music.
+ * Not for Android, where `setCategory` changes the stream and stops the user's music.
  */
 export function configureAudioSession(appState: AppStateService): void {
   if (Platform.OS !== "ios") {

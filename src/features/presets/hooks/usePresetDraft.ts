@@ -1,4 +1,4 @@
-import { useAtomValue } from "jotai";
+import { useStore } from "jotai";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -20,7 +20,9 @@ export function usePresetDraft({
   isCopy = false,
 }: RootStackParamList["PresetEditor"]) {
   const { t } = useTranslation();
-  const presets = useAtomValue(presetsAtom);
+  // Read once: while the editor closes, the saved preset must not count as another with its name.
+  const store = useStore();
+  const [presets] = useState(() => store.get(presetsAtom));
   const source = presets.find(({ id }) => id === presetId);
   const editedPreset = isCopy ? undefined : source;
 

@@ -5,7 +5,7 @@ import {
 } from "@react-navigation/native";
 import { useRef, useState } from "react";
 
-/** Holds back any navigation away from the screen while `hasChanges` is true. */
+/** Blocks any navigation away from the screen while `hasChanges` is true. */
 export function useUnsavedChangesGuard(hasChanges: boolean) {
   const navigation = useNavigation();
   const isLeavingAllowedRef = useRef(false);

@@ -27,7 +27,7 @@ export function HomeScreen({ navigation }: ScreenProps<"Home">) {
         onOpen={openSetup}
         onCreate={openEditor}
       />
-      <HomeFooter onCreate={openEditor} />
+      <HomeFooter onCreate={openEditor} onOpen={openSetup} />
       <ResumePrompt onResume={openClock} />
     </Screen>
   );

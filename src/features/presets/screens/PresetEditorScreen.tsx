@@ -44,6 +44,10 @@ export function PresetEditorScreen({
   }
 
   function handleSave() {
+    // A second tap can arrive while the screen is closing.
+    if (!navigation.isFocused()) {
+      return;
+    }
     if (parsed.content === null) {
       showErrors();
       return;

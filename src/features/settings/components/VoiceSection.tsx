@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { playSampleCueAtom } from "../../../atoms/cueAtoms";
 import { ActionButton } from "../../../components/ActionButton";
-import { CueFallbackNotice } from "../../../components/CueFallbackNotice";
+import { CueProblemNotice } from "../../../components/CueProblemNotice";
 import { OptionGrid } from "../../../components/OptionGrid";
 import { Section } from "../../../components/Section";
 import { LANGUAGE_NAMES } from "../../../core/i18n/languages";
@@ -40,7 +40,7 @@ export function VoiceSection() {
           }))}
         />
       </Lockable>
-      <CueFallbackNotice />
+      <CueProblemNotice />
     </Section>
   );
 }

@@ -67,6 +67,6 @@ export function AboutScreen({ navigation }: ScreenProps<"About">) {
 }
 
 const styles = StyleSheet.create({
-  identity: { alignItems: "center", gap: spacing.xs, padding: spacing.xxl },
+  identity: { alignItems: "center", gap: spacing.xs, padding: spacing.xl },
   text: { textAlign: "center" },
 });

@@ -8,7 +8,7 @@ import { gameStateAtom } from "../../../atoms/gameAtoms";
 import { ActionButton } from "../../../components/ActionButton";
 import { BoardSizePicker } from "../../../components/BoardSizePicker";
 import { ConfirmDialog } from "../../../components/ConfirmDialog";
-import { CueFallbackNotice } from "../../../components/CueFallbackNotice";
+import { CueProblemNotice } from "../../../components/CueProblemNotice";
 import { ScreenScrollView } from "../../../components/ScreenScrollView";
 import { SecondaryText } from "../../../components/SecondaryText";
 import { Section } from "../../../components/Section";
@@ -51,7 +51,7 @@ export function SetupForm({ preset, onStart }: SetupFormProps) {
     <>
       <ScreenScrollView>
         <SetupSummary preset={preset} />
-        <CueFallbackNotice />
+        <CueProblemNotice />
         <Section title={t("common.boardSize")}>
           <BoardSizePicker value={boardSize} onChange={setBoardSize} />
         </Section>

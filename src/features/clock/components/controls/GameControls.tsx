@@ -2,13 +2,10 @@ import { useAtomValue, useSetAtom } from "jotai";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import {
-  pauseAtom,
-  resetAtom,
-  resumeAtom,
-} from "../../../../atoms/gameActionAtoms";
+import { resetAtom, resumeAtom } from "../../../../atoms/gameActionAtoms";
 import { pausedGameAtom } from "../../../../atoms/gameAtoms";
-import { GameDialog, type GameDialogName } from "../dialogs/GameDialog";
+import { type GameDialogName, useGameDialog } from "../../hooks/useGameDialog";
+import { GameDialog } from "../dialogs/GameDialog";
 import { ControlStrip } from "./ControlStrip";
 import { LongPressButton } from "./LongPressButton";
 import { PanelButton, PanelNote, PanelRow } from "./PanelRow";
@@ -27,21 +24,17 @@ interface GameControlsProps {
 export function GameControls({ onGoHome, onOpenSettings }: GameControlsProps) {
   const { t } = useTranslation();
   const pausedGame = useAtomValue(pausedGameAtom);
-  const pause = useSetAtom(pauseAtom);
   const resume = useSetAtom(resumeAtom);
   const reset = useSetAtom(resetAtom);
-  const [dialogName, setDialogName] = useState<GameDialogName | null>(null);
-
-  function openDialog(name: GameDialogName) {
-    pause();
-    setDialogName(name);
-  }
+  const { dialogName, openDialog, closeDialog, guardAction } = useGameDialog();
+  // Pause appears under a finger only when it replaces "Tap to resume".
+  const [hasResumed, setHasResumed] = useState(false);
+  const createOpener = (name: GameDialogName) =>
+    guardAction(() => openDialog(name));
 
   function handleResume() {
-    // Another finger can open a dialog while this one is already down.
-    if (dialogName === null) {
-      resume();
-    }
+    setHasResumed(true);
+    resume();
   }
 
   return (
@@ -52,17 +45,17 @@ export function GameControls({ onGoHome, onOpenSettings }: GameControlsProps) {
             icon="arrow-u-left-top"
             label={t("referee.undo")}
             isDisabled={pausedGame.undoState === null}
-            onPress={() => openDialog("undo")}
+            onPress={createOpener("undo")}
           />
           <PanelButton
             icon="clock-edit-outline"
             label={t("referee.adjust")}
-            onPress={() => openDialog("adjust")}
+            onPress={createOpener("adjust")}
           />
           <PanelButton
             icon="check-circle-outline"
             label={t("referee.endGame")}
-            onPress={() => openDialog("end")}
+            onPress={createOpener("end")}
           />
         </PanelRow>
       )}
@@ -72,8 +65,8 @@ export function GameControls({ onGoHome, onOpenSettings }: GameControlsProps) {
             icon="restart"
             label={t("clock.reset")}
             caption={t("clock.holdToReset")}
-            onLongPress={reset}
-            onAccessibilityActivate={() => openDialog("reset")}
+            onLongPress={guardAction(reset)}
+            onAccessibilityActivate={createOpener("reset")}
           />
         }
         end={
@@ -81,19 +74,23 @@ export function GameControls({ onGoHome, onOpenSettings }: GameControlsProps) {
             icon="flag-outline"
             label={t("clock.resign")}
             caption={t("clock.holdToResign")}
-            onLongPress={() => openDialog("resign")}
-            onAccessibilityActivate={() => openDialog("resign")}
+            onLongPress={createOpener("resign")}
+            onAccessibilityActivate={createOpener("resign")}
           />
         }
       >
-        {pausedGame ? <ResumeButton onPress={handleResume} /> : <PauseButton />}
+        {pausedGame ? (
+          <ResumeButton onPress={guardAction(handleResume)} />
+        ) : (
+          <PauseButton isGuarded={hasResumed} />
+        )}
       </ControlStrip>
       {pausedGame && (
         <PanelRow>
           <PanelButton
             icon="home-outline"
             label={t("common.home")}
-            onPress={onGoHome}
+            onPress={guardAction(onGoHome)}
           />
           {pausedGame.game.tournamentLock && (
             <PanelNote icon="lock" label={t("setup.tournamentLock")} />
@@ -101,7 +98,7 @@ export function GameControls({ onGoHome, onOpenSettings }: GameControlsProps) {
           <PanelButton
             icon="cog-outline"
             label={t("settings.title")}
-            onPress={onOpenSettings}
+            onPress={guardAction(onOpenSettings)}
           />
         </PanelRow>
       )}
@@ -109,7 +106,7 @@ export function GameControls({ onGoHome, onOpenSettings }: GameControlsProps) {
         <GameDialog
           name={dialogName}
           activeGame={pausedGame}
-          onClose={() => setDialogName(null)}
+          onClose={closeDialog}
         />
       )}
     </>

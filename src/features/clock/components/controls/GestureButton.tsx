@@ -2,8 +2,8 @@ import { type ReactNode, useRef, useState } from "react";
 import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 import { GestureDetector, useTapGesture } from "react-native-gesture-handler";
 
+import { useTouchGuard } from "../../../../hooks/useTouchGuard";
 import { getActivationProps } from "../../activationProps";
-import { useTouchGuard } from "../../hooks/useTouchGuard";
 
 /** The default of 500 ms would ignore a slow, deliberate press. */
 const MAX_TAP_DURATION_MS = 5000;

@@ -10,7 +10,11 @@ import { GestureButton } from "./GestureButton";
 
 export const CENTER_BUTTON_SIZE = 68;
 
-export function PauseButton() {
+interface PauseButtonProps {
+  isGuarded: boolean;
+}
+
+export function PauseButton({ isGuarded }: PauseButtonProps) {
   const { t } = useTranslation();
   const { frame, onFrame } = useAppTheme().clock;
   const pause = useSetAtom(pauseAtom);
@@ -19,6 +23,7 @@ export function PauseButton() {
     <GestureButton
       label={t("clock.pause")}
       onPress={pause}
+      isGuarded={isGuarded}
       style={[styles.button, { backgroundColor: onFrame }]}
     >
       <AppIcon name="pause" size={34} color={frame} />

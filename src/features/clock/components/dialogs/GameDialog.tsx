@@ -5,11 +5,10 @@ import { Portal } from "react-native-paper";
 import { endGameAtom, resetAtom } from "../../../../atoms/gameActionAtoms";
 import { ConfirmDialog } from "../../../../components/ConfirmDialog";
 import type { ActiveGame } from "../../../../core/clock/activeGame";
+import type { GameDialogName } from "../../hooks/useGameDialog";
 import { AdjustDialog } from "./AdjustDialog";
 import { ResignDialog } from "./ResignDialog";
 import { UndoDialog } from "./UndoDialog";
-
-export type GameDialogName = "adjust" | "end" | "reset" | "resign" | "undo";
 
 interface GameDialogProps {
   name: GameDialogName;

@@ -4,42 +4,43 @@ import { StyleSheet, View } from "react-native";
 import { Portal, Text } from "react-native-paper";
 
 import { resignAtom } from "../../../../atoms/gameActionAtoms";
-import { ActionButton } from "../../../../components/ActionButton";
 import { AppDialog } from "../../../../components/AppDialog";
 import { SecondaryText } from "../../../../components/SecondaryText";
 import { Stone } from "../../../../components/Stone";
-import { useColumnCount } from "../../../../hooks/useColumnCount";
+import { useIsStacked } from "../../../../hooks/useIsStacked";
 import { COLORS, getOpponent } from "../../../../models/Color";
 import { useAppTheme } from "../../../../theme/appTheme";
 import { getTileStyle } from "../../../../theme/surfaces";
-import { spacing } from "../../../../theme/tokens";
-import { useTouchGuard } from "../../hooks/useTouchGuard";
+import { MIN_TOUCH_SIZE, spacing } from "../../../../theme/tokens";
 import { GestureButton } from "../controls/GestureButton";
 
 interface ResignDialogProps {
   onClose: () => void;
 }
 
+/** Opens during play, when a hand may rest on a half, so its buttons are gestures. */
 export function ResignDialog({ onClose }: ResignDialogProps) {
   const { t } = useTranslation();
   const theme = useAppTheme();
   const resign = useSetAtom(resignAtom);
-  const hasGuardElapsed = useTouchGuard();
-  const isStacked = useColumnCount(2, 130) === 1;
-
-  function handleCancel() {
-    if (hasGuardElapsed()) {
-      onClose();
-    }
-  }
+  const isStacked = useIsStacked();
 
   return (
     <Portal>
       <AppDialog
         title={t("clock.resignTitle")}
-        onDismiss={handleCancel}
+        onDismiss={onClose}
         actions={
-          <ActionButton label={t("common.cancel")} onPress={handleCancel} />
+          <GestureButton
+            isGuarded
+            label={t("common.cancel")}
+            onPress={onClose}
+            style={styles.cancel}
+          >
+            <Text variant="labelLarge" style={{ color: theme.colors.primary }}>
+              {t("common.cancel")}
+            </Text>
+          </GestureButton>
         }
       >
         <View style={[styles.choices, !isStacked && styles.row]}>
@@ -85,6 +86,11 @@ const styles = StyleSheet.create({
     alignItems: "center",
     paddingHorizontal: spacing.xs,
     paddingVertical: spacing.lg,
+  },
+  cancel: {
+    justifyContent: "center",
+    minHeight: MIN_TOUCH_SIZE,
+    paddingHorizontal: spacing.md,
   },
   label: { marginTop: spacing.sm, textAlign: "center" },
 });

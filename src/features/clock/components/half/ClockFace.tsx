@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { clockDisplayAtoms } from "../../../../atoms/gameAtoms";
+import { isMotionReducedAtom } from "../../../../atoms/settingsAtoms";
 import {
   ClockDigits,
   getDigitFontSize,
@@ -30,8 +31,9 @@ import { PERIOD_BAR_HEIGHT, PeriodBar } from "./PeriodBar";
 import { PhaseCaption } from "./PhaseCaption";
 import { STATUS_HEIGHT, StatusLabel } from "./StatusLabel";
 
-/** In a shorter half, such as in split screen, the header gives way to the digits. */
-const MIN_HEIGHT_WITH_HEADER = 140;
+/** In a wider half, the header's two ends lie beside the digits instead of above them. */
+const WIDE_ASPECT_RATIO = 2.4;
+const HEADER_END_WIDTH = 130;
 
 interface ClockFaceProps {
   color: Color;
@@ -43,6 +45,7 @@ export function ClockFace({ color, onActivate }: ClockFaceProps) {
   const theme = useAppTheme();
   const display = useAtomValue(clockDisplayAtoms[color]);
   const { width, height, scale, padding, onLayout } = useHalfLayout();
+  const isMotionReduced = useAtomValue(isMotionReducedAtom);
   const caption = useLayoutSize();
   if (display === null) {
     return null;
@@ -51,14 +54,13 @@ export function ClockFace({ color, onActivate }: ClockFaceProps) {
   const { remainingMs, timeControl, isCurrent } = display;
   const tone = getHalfTone(display);
   const colors = getToneColors(tone, theme.clock);
-  const hasHeader = height === 0 || height >= MIN_HEIGHT_WITH_HEADER;
+  const isWide = width > WIDE_ASPECT_RATIO * height;
   const rowsHeight =
-    ((hasHeader ? HEADER_HEIGHT : 0) + PERIOD_BAR_HEIGHT + STATUS_HEIGHT) *
-    scale;
+    ((isWide ? 0 : HEADER_HEIGHT) + PERIOD_BAR_HEIGHT + STATUS_HEIGHT) * scale;
   const time = formatClockTime(remainingMs);
   const fontSize = getDigitFontSize(
     time,
-    width * 0.86,
+    isWide ? width - 2 * HEADER_END_WIDTH * scale : width * 0.86,
     (height - 2 * padding - rowsHeight - caption.height) * 0.88,
   );
 
@@ -70,7 +72,7 @@ export function ClockFace({ color, onActivate }: ClockFaceProps) {
       style={styles.half}
     >
       <HalfBackground tone={tone} />
-      {display.isCueRecent && (
+      {display.isCueRecent && !isMotionReduced && (
         <CuePulse key={display.lastAnnounced} color={colors.border} />
       )}
       <View
@@ -79,7 +81,7 @@ export function ClockFace({ color, onActivate }: ClockFaceProps) {
           { paddingVertical: padding, paddingHorizontal: padding + 4 },
         ]}
       >
-        {hasHeader && (
+        <View style={isWide && styles.overlaidHeader}>
           <HalfHeader
             color={color}
             moveCount={display.moves}
@@ -87,7 +89,7 @@ export function ClockFace({ color, onActivate }: ClockFaceProps) {
             textColor={colors.text}
             scale={scale}
           />
-        )}
+        </View>
         <View style={styles.center}>
           <ClockDigits
             text={time}
@@ -143,6 +145,7 @@ const styles = StyleSheet.create({
   half: { flex: 1 },
   // The half itself stays the touch target when the text under a finger is replaced.
   content: { flex: 1, pointerEvents: "none" },
+  overlaidHeader: { height: 0 },
   center: { flex: 1, alignItems: "center", justifyContent: "center" },
   periodBar: { width: "72%", maxWidth: 520, justifyContent: "center" },
   hidden: { opacity: 0 },

@@ -1,4 +1,3 @@
-import { useAtomValue } from "jotai";
 import { memo, useEffect } from "react";
 import { StyleSheet } from "react-native";
 import Animated, {
@@ -8,7 +7,6 @@ import Animated, {
   withTiming,
 } from "react-native-reanimated";
 
-import { isMotionReducedAtom } from "../../../../atoms/settingsAtoms";
 import { radius } from "../../../../theme/tokens";
 
 const PULSE_DURATION_MS = 400;
@@ -19,7 +17,6 @@ interface CuePulseProps {
 
 /** Thickens the half's border and fades out, starting when it mounts. */
 function CuePulseView({ color }: CuePulseProps) {
-  const isMotionReduced = useAtomValue(isMotionReducedAtom);
   const opacity = useSharedValue(1);
   const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
 
@@ -32,9 +29,6 @@ function CuePulseView({ color }: CuePulseProps) {
     );
   }, [opacity]);
 
-  if (isMotionReduced) {
-    return null;
-  }
   return (
     <Animated.View
       testID="cue-pulse"

@@ -4,7 +4,7 @@ import { useAppTheme } from "../../../../theme/appTheme";
 import { radius } from "../../../../theme/tokens";
 
 /** Includes the space above and below the bar. */
-export const PERIOD_BAR_HEIGHT = 14;
+export const PERIOD_BAR_HEIGHT = 18;
 
 interface PeriodBarProps {
   /** The part of the period that remains, from 0 to 1. */

@@ -101,6 +101,7 @@ export function TimeControlFields({
               label={t("editor.maximum")}
               hasHours
               {...getFieldProps("maximum", "maxMs")}
+              value={draft.maximum ?? draft.mainTime}
             />
           )}
         </>

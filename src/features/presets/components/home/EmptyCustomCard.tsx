@@ -4,7 +4,7 @@ import { Text } from "react-native-paper";
 
 import { ActionButton } from "../../../../components/ActionButton";
 import { SecondaryText } from "../../../../components/SecondaryText";
-import { useColumnCount } from "../../../../hooks/useColumnCount";
+import { useIsStacked } from "../../../../hooks/useIsStacked";
 import { useAppTheme } from "../../../../theme/appTheme";
 import { radius, spacing } from "../../../../theme/tokens";
 
@@ -15,7 +15,7 @@ interface EmptyCustomCardProps {
 export function EmptyCustomCard({ onCreate }: EmptyCustomCardProps) {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
-  const isStacked = useColumnCount(2, 130) === 1;
+  const isStacked = useIsStacked();
 
   return (
     <View

@@ -5,6 +5,7 @@ import { FAB, Snackbar } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { lastPresetChangeAtom } from "../../../../atoms/noticeAtoms";
+import type { Preset } from "../../../../models/Preset";
 import { useAppTheme } from "../../../../theme/appTheme";
 import { spacing } from "../../../../theme/tokens";
 
@@ -12,10 +13,11 @@ const SNACKBAR_DURATION_MS = 4000;
 
 interface HomeFooterProps {
   onCreate: () => void;
+  onOpen: (preset: Preset) => void;
 }
 
 /** The floating button, and the snackbar that confirms a change to a preset. */
-export function HomeFooter({ onCreate }: HomeFooterProps) {
+export function HomeFooter({ onCreate, onOpen }: HomeFooterProps) {
   const { t } = useTranslation();
   const { colors, fonts, isHighContrast } = useAppTheme();
   const { bottom } = useSafeAreaInsets();
@@ -31,9 +33,15 @@ export function HomeFooter({ onCreate }: HomeFooterProps) {
           visible
           duration={SNACKBAR_DURATION_MS}
           onDismiss={() => setChange(null)}
+          // The saved preset's row can be off screen.
+          action={
+            change.type === "deleted"
+              ? undefined
+              : { label: t("home.open"), onPress: () => onOpen(change.preset) }
+          }
           wrapperStyle={styles.snackbar}
         >
-          {t(`home.${change.type}`, { name: change.name })}
+          {t(`home.${change.type}`, { name: change.preset.name })}
         </Snackbar>
       )}
       <FAB

@@ -19,7 +19,7 @@ interface HomeNoticesProps {
   onResume: () => void;
 }
 
-/** What stands above the presets: storage problems and the saved game. */
+/** The list's header: storage notices and the saved game. */
 export function HomeNotices({ onResume }: HomeNoticesProps) {
   const { t } = useTranslation();
   const pausedGame = useFocusedAtomValue(pausedGameAtom);

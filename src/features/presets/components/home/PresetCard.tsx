@@ -1,7 +1,12 @@
 import { useSetAtom } from "jotai";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
-import { type PressableProps, StyleSheet, View } from "react-native";
+import {
+  type PressableProps,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from "react-native";
 import { Text, TouchableRipple } from "react-native-paper";
 
 import { toggleFavoriteAtom } from "../../../../atoms/presetAtoms";
@@ -15,7 +20,7 @@ import {
   formatBoardSize,
   formatSummary,
 } from "../../../../core/presets/timeControlText";
-import { useColumnCount } from "../../../../hooks/useColumnCount";
+import { useIsStacked } from "../../../../hooks/useIsStacked";
 import { type Color, COLORS } from "../../../../models/Color";
 import type { Preset } from "../../../../models/Preset";
 import { useAppTheme } from "../../../../theme/appTheme";
@@ -38,8 +43,9 @@ function PresetCardView({ preset, onOpen, ...reorderProps }: PresetCardProps) {
   const { t } = useTranslation();
   const theme = useAppTheme();
   const { colors } = theme;
+  const { fontScale } = useWindowDimensions();
   const toggleFavorite = useSetAtom(toggleFavoriteAtom);
-  const hasChipColumn = useColumnCount(2, 150) === 2;
+  const hasChipColumn = !useIsStacked();
   const name = getPresetName(preset, t);
   const boardSize = formatBoardSize(preset.boardSize);
   const summaries: Record<Color, string> = {
@@ -77,7 +83,7 @@ function PresetCardView({ preset, onOpen, ...reorderProps }: PresetCardProps) {
             <View style={styles.summaries}>
               {COLORS.map((color) => (
                 <View key={color} style={styles.summary}>
-                  <Stone color={color} size={12} />
+                  <Stone color={color} size={12 * fontScale} />
                   <SecondaryText style={styles.summaryText}>
                     {t(`summary.${color}`, { summary: summaries[color] })}
                   </SecondaryText>

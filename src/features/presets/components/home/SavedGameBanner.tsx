@@ -16,7 +16,7 @@ import {
   formatSpokenClock,
 } from "../../../../core/clock/clockText";
 import { formatClockTime } from "../../../../core/time/clockTime";
-import { useColumnCount } from "../../../../hooks/useColumnCount";
+import { useIsStacked } from "../../../../hooks/useIsStacked";
 import { COLORS } from "../../../../models/Color";
 import type { PlayerClock } from "../../../../models/PlayerClock";
 import type { TimeControl } from "../../../../models/TimeControl";
@@ -24,6 +24,7 @@ import { useAppTheme } from "../../../../theme/appTheme";
 import { MIN_TOUCH_SIZE, radius, spacing } from "../../../../theme/tokens";
 
 const PLAY_SIZE = 56;
+const MIN_TEXT_WIDTH = 150;
 
 interface SavedGameBannerProps {
   activeGame: ActiveGame;
@@ -37,7 +38,7 @@ export function SavedGameBanner({
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const { fontScale } = useWindowDimensions();
-  const isStacked = useColumnCount(2, 150) === 1;
+  const isStacked = useIsStacked(MIN_TEXT_WIDTH);
   const discardGame = useSetAtom(discardGameAtom);
   const [isConfirming, setIsConfirming] = useState(false);
   const color = colors.onPrimaryContainer;
