@@ -10,6 +10,9 @@ const MIN_SIZE = { width: 250, height: 200 };
 
 const MIN_SCALE = 0.6;
 
+/** Keeps the header clear of the border's rounded corners. */
+const MIN_PADDING = 11;
+
 /** Text grows with the half and the system text size, up to what the half can hold. */
 export function useHalfLayout() {
   const { fontScale } = useWindowDimensions();
@@ -20,6 +23,6 @@ export function useHalfLayout() {
   );
   const maxScale = Math.min(width / MIN_SIZE.width, height / MIN_SIZE.height);
   const scale = Math.max(MIN_SCALE, Math.min(sizeScale * fontScale, maxScale));
-  const padding = Math.min(20 * sizeScale, height / 16);
+  const padding = Math.max(MIN_PADDING, Math.min(20 * sizeScale, height / 16));
   return { width, height, scale, padding, onLayout };
 }

@@ -9,9 +9,6 @@ import { ClockText } from "../ClockText";
 import { MAX_CONTROLS_WIDTH } from "./ControlStrip";
 import { GestureButton } from "./GestureButton";
 
-/** In a narrower window the labels need the icons' space. */
-const MIN_WIDTH_WITH_ICONS = 320;
-
 interface PanelItemProps {
   icon: IconName;
   label: string;
@@ -42,7 +39,7 @@ export function PanelButton({
   isDisabled = false,
 }: PanelButtonProps) {
   const { clock, disabledOpacity, isHighContrast } = useAppTheme();
-  const { textScale, relativeWidth } = useControlMetrics();
+  const { textScale, hasIcons } = useControlMetrics();
 
   return (
     <GestureButton
@@ -52,9 +49,7 @@ export function PanelButton({
       isDisabled={isDisabled}
       style={[styles.item, isDisabled && { opacity: disabledOpacity }]}
     >
-      {relativeWidth >= MIN_WIDTH_WITH_ICONS && (
-        <AppIcon name={icon} size={22} color={clock.onFrame} />
-      )}
+      {hasIcons && <AppIcon name={icon} size={22} color={clock.onFrame} />}
       <ClockText
         size={15 * textScale}
         color={clock.onFrame}

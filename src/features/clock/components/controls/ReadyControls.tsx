@@ -6,6 +6,7 @@ import { stoppedGameAtom } from "../../../../atoms/gameAtoms";
 import { getPresetName } from "../../../../core/presets/presetName";
 import { formatBoardSize } from "../../../../core/presets/timeControlText";
 import { useAppTheme } from "../../../../theme/appTheme";
+import { spacing } from "../../../../theme/tokens";
 import { useControlMetrics } from "../../hooks/useControlMetrics";
 import { ClockText } from "../ClockText";
 import { ControlStrip } from "./ControlStrip";
@@ -66,5 +67,5 @@ export function ReadyControls({
 
 const styles = StyleSheet.create({
   title: { flex: 1 },
-  text: { textAlign: "center" },
+  text: { paddingHorizontal: spacing.xs, textAlign: "center" },
 });

@@ -7,6 +7,7 @@ import { formatResult } from "../../../../core/clock/clockText";
 import { useAnnouncement } from "../../../../hooks/useAnnouncement";
 import type { Game } from "../../../../models/Game";
 import { useAppTheme } from "../../../../theme/appTheme";
+import { useControlMetrics } from "../../hooks/useControlMetrics";
 import { ControlStrip } from "./ControlStrip";
 import { PillButton } from "./PillButton";
 
@@ -18,13 +19,14 @@ interface ResultControlsProps {
 export function ResultControls({ game, onGoHome }: ResultControlsProps) {
   const { t } = useTranslation();
   const { control, frame, onFrame } = useAppTheme().clock;
+  const { hasIcons } = useControlMetrics();
   const createGame = useSetAtom(createGameAtom);
   useAnnouncement(formatResult(game, t));
 
   return (
     <ControlStrip>
       <PillButton
-        icon="home-outline"
+        icon={hasIcons ? "home-outline" : undefined}
         label={t("common.home")}
         onPress={onGoHome}
         backgroundColor={control}
@@ -32,7 +34,7 @@ export function ResultControls({ game, onGoHome }: ResultControlsProps) {
         style={styles.button}
       />
       <PillButton
-        icon="restart"
+        icon={hasIcons ? "restart" : undefined}
         label={t("result.newGame")}
         onPress={() => createGame(game)}
         backgroundColor={onFrame}

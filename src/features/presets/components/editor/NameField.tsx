@@ -1,12 +1,12 @@
 import type { Ref } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { TextInput } from "react-native-paper";
 
 import { FieldError } from "../../../../components/FieldError";
 import type { NameError } from "../../../../core/presets/presetName";
 import { MAX_NAME_LENGTH } from "../../../../models/Preset";
-import { radius } from "../../../../theme/tokens";
+import { radius, spacing } from "../../../../theme/tokens";
 
 interface NameFieldProps {
   value: string;
@@ -24,9 +24,14 @@ export function NameField({
   ref,
 }: NameFieldProps) {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
 
   return (
-    <View ref={ref}>
+    // The floating label rises above the outline, further under large text.
+    <View
+      ref={ref}
+      style={{ paddingTop: spacing.md * Math.max(0, fontScale - 1) }}
+    >
       <TextInput
         mode="outlined"
         label={t("editor.name")}

@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { lastPresetChangeAtom } from "../../../../atoms/noticeAtoms";
 import type { Preset } from "../../../../models/Preset";
 import { useAppTheme } from "../../../../theme/appTheme";
-import { spacing } from "../../../../theme/tokens";
+import { MIN_TOUCH_SIZE, spacing } from "../../../../theme/tokens";
 
 const SNACKBAR_DURATION_MS = 4000;
 
@@ -37,7 +37,11 @@ export function HomeFooter({ onCreate, onOpen }: HomeFooterProps) {
           action={
             change.type === "deleted"
               ? undefined
-              : { label: t("home.open"), onPress: () => onOpen(change.preset) }
+              : {
+                  label: t("home.open"),
+                  contentStyle: styles.action,
+                  onPress: () => onOpen(change.preset),
+                }
           }
           wrapperStyle={styles.snackbar}
         >
@@ -64,6 +68,7 @@ export function HomeFooter({ onCreate, onOpen }: HomeFooterProps) {
 const styles = StyleSheet.create({
   footer: { position: "absolute", left: spacing.sm, right: spacing.sm },
   snackbar: { position: "relative", paddingBottom: 0 },
+  action: { minHeight: MIN_TOUCH_SIZE },
   button: { alignSelf: "flex-end", marginRight: spacing.sm },
   ring: { outlineStyle: "solid", outlineWidth: 4 },
 });
