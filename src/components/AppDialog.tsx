@@ -3,8 +3,6 @@ import { type ReactNode, type Ref, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import {
   Keyboard,
-  KeyboardAvoidingView,
-  Platform,
   ScrollView,
   StyleSheet,
   useWindowDimensions,
@@ -18,6 +16,7 @@ import { useTouchGuard } from "../hooks/useTouchGuard";
 import { useAppTheme } from "../theme/appTheme";
 import { getContrastOutline } from "../theme/surfaces";
 import { radius, spacing } from "../theme/tokens";
+import { KeyboardAvoidingArea } from "./KeyboardAvoidingArea";
 
 const MAX_WIDTH = 420;
 
@@ -71,12 +70,7 @@ export function AppDialog({
   }
 
   return (
-    // On iOS the ScrollView adjusts its own insets, which also reveals the focused input.
-    <KeyboardAvoidingView
-      behavior="padding"
-      enabled={Platform.OS === "android"}
-      style={styles.fill}
-    >
+    <KeyboardAvoidingArea style={styles.fill}>
       <View style={styles.fill}>
         <Modal
           visible={isVisible}
@@ -108,7 +102,7 @@ export function AppDialog({
           </ScrollView>
         </Modal>
       </View>
-    </KeyboardAvoidingView>
+    </KeyboardAvoidingArea>
   );
 }
 

@@ -36,9 +36,10 @@ export function ClockDigits({
       numberOfLines={1}
       testID="clock-digits"
       style={[
-        isBold ? styles.bold : styles.medium,
+        styles.digits,
         {
           color,
+          fontFamily: isBold ? fontFamilies.boldDigits : fontFamilies.digits,
           fontSize,
           lineHeight: fontSize * LINE_HEIGHT,
           marginTop: -fontSize * TOP_TRIM,
@@ -70,14 +71,5 @@ export function getDigitFontSize(
 }
 
 const styles = StyleSheet.create({
-  bold: {
-    fontFamily: fontFamilies.boldDigits,
-    fontVariant: ["tabular-nums"],
-    includeFontPadding: false,
-  },
-  medium: {
-    fontFamily: fontFamilies.digits,
-    fontVariant: ["tabular-nums"],
-    includeFontPadding: false,
-  },
+  digits: { fontVariant: ["tabular-nums"], includeFontPadding: false },
 });

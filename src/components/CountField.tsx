@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 
+import { joinLabels } from "../core/i18n/joinLabels";
 import { parseWholeNumber } from "../core/time/durationInput";
 import type { Range } from "../models/Range";
 import { useAppTheme } from "../theme/appTheme";
@@ -24,19 +25,17 @@ export function CountField({
 }: CountFieldProps) {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
-  const separator = t("common.listSeparator");
-  const fullLabel = ownerLabel + separator + label;
+  const fullLabel = joinLabels([ownerLabel, label], t);
 
   function renderStepButton(step: -1 | 1) {
     const count = (parseWholeNumber(value) || 0) + step;
     return (
       <IconAction
         icon={step < 0 ? "minus" : "plus"}
-        label={
-          fullLabel +
-          separator +
-          t(step < 0 ? "input.decrease" : "input.increase")
-        }
+        label={joinLabels(
+          [fullLabel, t(step < 0 ? "input.decrease" : "input.increase")],
+          t,
+        )}
         color={colors.onSecondaryContainer}
         containerColor={colors.secondaryContainer}
         onPress={() =>

@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 
+import { joinLabels } from "../core/i18n/joinLabels";
 import type { DurationInput } from "../core/time/durationInput";
 import { DURATION_UNITS } from "../core/time/durationParts";
 import { type FieldProps, FieldRow } from "./FieldRow";
@@ -27,11 +28,10 @@ export function DurationField({
       {units.map((unit) => (
         <NumberInput
           key={unit}
-          accessibilityLabel={[
-            ownerLabel,
-            label,
-            t(`duration.unit.${unit}`),
-          ].join(t("common.listSeparator"))}
+          accessibilityLabel={joinLabels(
+            [ownerLabel, label, t(`duration.unit.${unit}`)],
+            t,
+          )}
           unit={t(`duration.symbol.${unit}`)}
           value={value[unit]}
           onChange={(text) => onChange({ ...value, [unit]: text })}

@@ -1,9 +1,10 @@
 import type { ReactNode } from "react";
-import { KeyboardAvoidingView, Platform, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useAppTheme } from "../theme/appTheme";
 import { MAX_CONTENT_WIDTH } from "../theme/tokens";
+import { KeyboardAvoidingArea } from "./KeyboardAvoidingArea";
 
 interface ScreenProps {
   children: ReactNode;
@@ -15,11 +16,7 @@ export function Screen({ children }: ScreenProps) {
   const { top, left, right } = useSafeAreaInsets();
 
   return (
-    // An edge-to-edge Android window is not resized for the keyboard. On iOS, ScreenScrollView
-    // adjusts its own insets.
-    <KeyboardAvoidingView
-      behavior="padding"
-      enabled={Platform.OS === "android"}
+    <KeyboardAvoidingArea
       style={[
         styles.screen,
         {
@@ -31,7 +28,7 @@ export function Screen({ children }: ScreenProps) {
       ]}
     >
       <View style={styles.column}>{children}</View>
-    </KeyboardAvoidingView>
+    </KeyboardAvoidingArea>
   );
 }
 

@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { SegmentedButtons } from "react-native-paper";
 
+import { joinLabels } from "../core/i18n/joinLabels";
 import { useColumnCount } from "../hooks/useColumnCount";
 import { useAppTheme } from "../theme/appTheme";
 import {
@@ -34,7 +35,7 @@ export function SegmentedPicker<Value extends string | number>(
       value: String(option.value),
       label: option.label,
       // VoiceOver does not read the group's label, and Paper's segments take no hint.
-      accessibilityLabel: option.label + t("common.listSeparator") + label,
+      accessibilityLabel: joinLabels([option.label, label], t),
       disabled: isDisabled,
       icon: isSelected || option.stone ? () => marks : undefined,
       labelStyle: [styles.label, { color }],

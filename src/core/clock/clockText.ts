@@ -3,6 +3,7 @@ import type { TFunction } from "i18next";
 import type { Game } from "../../models/Game";
 import type { PlayerClock } from "../../models/PlayerClock";
 import type { TimeControl } from "../../models/TimeControl";
+import { joinLabels } from "../i18n/joinLabels";
 import { getPresetName } from "../presets/presetName";
 import { formatBoardSize } from "../presets/timeControlText";
 import { formatDuration } from "../time/durationText";
@@ -33,11 +34,14 @@ export function formatSpokenClock(
   timeControl: TimeControl,
   t: TFunction,
 ): string {
-  return [
-    t(`color.${clock.color}`),
-    formatDuration(clock.remainingMs, "long", t),
-    formatSpokenPhase(clock, timeControl, t),
-  ].join(t("common.listSeparator"));
+  return joinLabels(
+    [
+      t(`color.${clock.color}`),
+      formatDuration(clock.remainingMs, "long", t),
+      formatSpokenPhase(clock, timeControl, t),
+    ],
+    t,
+  );
 }
 
 export function formatGameTitle(

@@ -12,6 +12,7 @@ import {
 import type { ClockDisplay } from "../../../../core/clock/clockDisplay";
 import { formatSpokenClock } from "../../../../core/clock/clockText";
 import { isInOvertime } from "../../../../core/clock/playerClock";
+import { joinLabels } from "../../../../core/i18n/joinLabels";
 import { formatClockTime } from "../../../../core/time/clockTime";
 import { useLayoutSize } from "../../../../hooks/useLayoutSize";
 import { type Color, getOpponent } from "../../../../models/Color";
@@ -134,10 +135,9 @@ function formatLabel(display: ClockDisplay, t: TFunction): string {
     return clockLabel;
   }
   const opponent = t(`color.${getOpponent(display.color)}`);
-  return (
-    clockLabel +
-    t("common.listSeparator") +
-    t(`clock.spokenStatus.${status}`, { opponent })
+  return joinLabels(
+    [clockLabel, t(`clock.spokenStatus.${status}`, { opponent })],
+    t,
   );
 }
 

@@ -6,6 +6,7 @@ import { OptionGrid } from "../../../../components/OptionGrid";
 import { SecondaryText } from "../../../../components/SecondaryText";
 import { Stone } from "../../../../components/Stone";
 import { StonePair } from "../../../../components/StonePair";
+import { joinLabels } from "../../../../core/i18n/joinLabels";
 import { formatSummary } from "../../../../core/presets/timeControlText";
 import type { Color } from "../../../../models/Color";
 import { TIME_SYSTEMS, type TimeControl } from "../../../../models/TimeControl";
@@ -39,10 +40,7 @@ export function TimeControlCard({
   );
 
   return (
-    <View
-      testID={`time-control-${owner}`}
-      style={[getCardStyle(theme), styles.card]}
-    >
+    <View style={[getCardStyle(theme), styles.card]}>
       <View accessible role="heading" style={styles.heading}>
         <View style={styles.owner}>
           {owner === "both" ? (
@@ -59,7 +57,7 @@ export function TimeControlCard({
         </SecondaryText>
       </View>
       <OptionGrid
-        label={ownerLabel + t("common.listSeparator") + t("editor.system")}
+        label={joinLabels([ownerLabel, t("editor.system")], t)}
         options={TIME_SYSTEMS.map((value) => ({
           value,
           label: t(`system.${value}`),

@@ -14,6 +14,7 @@ import { AppIcon } from "../../../../components/AppIcon";
 import { IconAction } from "../../../../components/IconAction";
 import { SecondaryText } from "../../../../components/SecondaryText";
 import { Stone } from "../../../../components/Stone";
+import { joinLabels } from "../../../../core/i18n/joinLabels";
 import { isShallowEqual } from "../../../../core/isShallowEqual";
 import { getPresetName } from "../../../../core/presets/presetName";
 import {
@@ -54,7 +55,7 @@ function PresetCardView({ preset, onOpen, ...reorderProps }: PresetCardProps) {
       ? t("summary.same")
       : formatSummary(preset.white, t),
   };
-  const label = [
+  const labels = [
     name,
     ...COLORS.map((color) => `${t(`color.${color}`)} ${summaries[color]}`),
     boardSize,
@@ -70,7 +71,7 @@ function PresetCardView({ preset, onOpen, ...reorderProps }: PresetCardProps) {
       <TouchableRipple
         {...reorderProps}
         role="button"
-        aria-label={label.join(t("common.listSeparator"))}
+        aria-label={joinLabels(labels, t)}
         testID="preset-row"
         onPress={() => onOpen(preset)}
       >

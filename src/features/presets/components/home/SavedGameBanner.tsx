@@ -15,6 +15,7 @@ import {
   formatGameTitle,
   formatSpokenClock,
 } from "../../../../core/clock/clockText";
+import { joinLabels } from "../../../../core/i18n/joinLabels";
 import { formatClockTime } from "../../../../core/time/clockTime";
 import { useIsStacked } from "../../../../hooks/useIsStacked";
 import { COLORS } from "../../../../models/Color";
@@ -42,7 +43,7 @@ export function SavedGameBanner({
   const discardGame = useSetAtom(discardGameAtom);
   const [isConfirming, setIsConfirming] = useState(false);
   const color = colors.onPrimaryContainer;
-  const label = [
+  const labels = [
     t("savedGame.banner"),
     formatGameTitle(game, t),
     ...COLORS.map((side) =>
@@ -54,7 +55,7 @@ export function SavedGameBanner({
     <View style={[styles.banner, { backgroundColor: colors.primaryContainer }]}>
       <TouchableRipple
         role="button"
-        aria-label={label.join(t("common.listSeparator"))}
+        aria-label={joinLabels(labels, t)}
         onPress={onResume}
       >
         <View style={isStacked ? styles.stackedContent : styles.content}>
